@@ -1,0 +1,10 @@
+export type * from './cloud';
+export * from './createCrypto';
+export * from './DeviceError';
+export type * from './DeviceServices';
+export type * from './media';
+export type * from './notifications';
+export type * from './output';
+export type * from './security';
+export type * from './storage';
+export type * from './system';

@@ -1,0 +1,6 @@
+export interface SystemSettings {
+  /** Opens this app's page in the system's Settings app. */
+  openAppSettings(): Promise<void>;
+  /** The ISO 3166-1 alpha-2 code of the phone's region, such as `US`, or null if it has none. */
+  getRegionCode(): Promise<string | null>;
+}

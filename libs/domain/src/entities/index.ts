@@ -1,0 +1,6 @@
+export * from './document';
+export * from './historyEvent';
+export * from './primitives';
+export * from './profile';
+export * from './record';
+export * from './settings';
