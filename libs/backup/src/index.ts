@@ -1,0 +1,3 @@
+export * from './keys/createKeyStore';
+export * from './keys/deriveKeyId';
+export * from './keys/recoveryCode';
