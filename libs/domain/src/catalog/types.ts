@@ -1,4 +1,5 @@
 import type { ProfileKind } from '../entities/profile';
+import type { IconName } from './IconName';
 
 export const CATEGORY_CODES = [
   'medical',
@@ -26,10 +27,27 @@ export interface FieldDefinition {
   label: string;
   type: FieldType;
   isRequired?: boolean;
+  /** Replaces the validation message that is derived from `label`. */
+  requiredMessage?: string;
   /** Masked until the user asks to see it, and never shown in a notification. */
   isSensitive?: boolean;
+  /** A sensitive value whose mask shows none of its characters. */
+  isSecret?: boolean;
   format?: 'phone' | 'email';
   options?: readonly FieldOption[];
+  /** Precedes the value in a title or subtitle: "Until" in "Until Oct 7, 2026". */
+  summaryPrefix?: string;
+  /** The key of the field that holds this value's unit. */
+  unitKey?: string;
+}
+
+export interface ExpiryDefinition {
+  label: string;
+  suggestedReminderDays: number;
+  /** "Expires" in "Expires in 20 days". */
+  futurePrefix: string;
+  /** "Expired" in "Expired 6 days ago". */
+  pastPrefix: string;
 }
 
 /** Type codes, field keys and option codes are stored in backups, so they are never renamed. */
@@ -38,9 +56,16 @@ export interface RecordType {
   label: string;
   pluralLabel: string;
   category: CategoryCode;
+  icon: IconName;
   appliesTo: readonly ProfileKind[];
+  /** Search terms that the labels do not contain. */
+  keywords?: readonly string[];
   fields: readonly FieldDefinition[];
+  /** Keys of non-sensitive fields. When none has a value, `label` is the title. */
+  titleKeys: readonly string[];
+  /** Keys of non-sensitive fields. */
+  subtitleKeys: readonly string[];
   /** Present when records of this type can expire. */
-  expiry?: { label: string; suggestedReminderDays: number };
+  expiry?: ExpiryDefinition;
   isTimelineEligible?: boolean;
 }
