@@ -1,0 +1,21 @@
+import type { CloudAccount } from '@hearthfile/device';
+
+import type { PhoneControls } from './phoneControls';
+
+export function isConsentRequired(controls: PhoneControls): boolean {
+  return controls.cloudProvider === 'googleDrive' && !controls.hasDriveConsent;
+}
+
+export function createCloudAccount(controls: PhoneControls): CloudAccount {
+  return {
+    async getAccountStatus() {
+      return { provider: controls.cloudProvider, isConsentRequired: isConsentRequired(controls) };
+    },
+
+    async requestConsent() {
+      if (!controls.shouldAcceptPrompts) return false;
+      controls.hasDriveConsent = true;
+      return true;
+    },
+  };
+}

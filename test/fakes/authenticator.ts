@@ -1,0 +1,28 @@
+import { createAuthenticator } from '@hearthfile/dev/stand-ins/authenticator';
+import type { PhoneControls } from '@hearthfile/dev/stand-ins/phoneControls';
+import type { AuthenticationResult, Authenticator, LockMethod } from '@hearthfile/device';
+
+export interface FakeAuthenticator extends Authenticator {
+  setLockMethod(lockMethod: LockMethod): void;
+  /** Applies to one `authenticateUser` call. An Error makes that call reject. */
+  setNextResult(result: AuthenticationResult | Error): void;
+}
+
+/** The dev stand-in, with a Jest spy on `authenticateUser`. */
+export function createFakeAuthenticator(controls: PhoneControls): FakeAuthenticator {
+  const authenticator = createAuthenticator(controls);
+  const authenticateUser = jest.spyOn(authenticator, 'authenticateUser');
+
+  return {
+    ...authenticator,
+
+    setLockMethod(lockMethod) {
+      controls.lockMethod = lockMethod;
+    },
+
+    setNextResult(result) {
+      if (result instanceof Error) authenticateUser.mockRejectedValueOnce(result);
+      else authenticateUser.mockResolvedValueOnce(result);
+    },
+  };
+}
