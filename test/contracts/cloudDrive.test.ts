@@ -3,12 +3,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createGoogleDrive } from '@hearthfile/backup';
 import { createCloudDrive } from '@hearthfile/dev/stand-ins/cloudDrive';
-import { DeviceError } from '@hearthfile/device';
-import { startGoogleDriveServer } from '@hearthfile/test/fakes/googleDriveServer';
+import { setUpGoogleDrive } from '@hearthfile/test/fakes/setUpGoogleDrive';
 
-async function setUpStandIn() {
+async function setUpStandInBackend() {
   const directory = await mkdtemp(join(tmpdir(), 'hearthfile-drive-'));
   let mode = 'normal';
   return {
@@ -19,25 +17,19 @@ async function setUpStandIn() {
   };
 }
 
-async function setUpGoogleDrive() {
-  const server = await startGoogleDriveServer();
-  let isSignedOut = false;
-  async function getAccessToken() {
-    if (isSignedOut) throw new DeviceError('unavailable', 'isSignedOut is true');
-    return server.state.validToken;
-  }
+async function setUpGoogleBackend() {
+  const { server, createDrive, signOut } = await setUpGoogleDrive();
   return {
-    createDrive: () =>
-      createGoogleDrive({ baseUrl: server.baseUrl, getAccessToken, discardAccessToken: jest.fn() }),
-    signOut: () => (isSignedOut = true),
+    createDrive,
+    signOut,
     exhaustQuota: () => (server.state.quotaByteCount = 0),
     tearDown: () => server.close(),
   };
 }
 
 describe.each([
-  ['the stand-in drive', setUpStandIn],
-  ['the Google Drive client', setUpGoogleDrive],
+  ['the stand-in drive', setUpStandInBackend],
+  ['the Google Drive client', setUpGoogleBackend],
 ])('%s', (_title, setUpBackend) => {
   let backend;
   let drive;

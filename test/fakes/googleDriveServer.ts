@@ -21,7 +21,7 @@ const HOST = '127.0.0.1';
 export type Interceptor = (
   request: ApiRequest,
   forwardRequest: (request: ApiRequest) => ApiResponse,
-) => ApiResponse | 'disconnect' | Promise<ApiResponse | 'disconnect'>;
+) => ApiResponse | 'disconnect';
 
 export interface GoogleDriveServer {
   baseUrl: string;
