@@ -39,6 +39,8 @@ export interface FieldDefinition {
   summaryPrefix?: string;
   /** The key of the field that holds this value's unit. */
   unitKey?: string;
+  /** The key of the field that follows this value after a slash: "120/80". */
+  denominatorKey?: string;
 }
 
 export interface ExpiryDefinition {

@@ -41,10 +41,10 @@ export function listFilledFields({ typeCode, values }: TypedValues): FilledField
   });
 }
 
-/** The value of the first date field that has one. Null for a type that is not timeline-eligible. */
+/** The value of the first date field. Null for a type that is not timeline-eligible. */
 export function getDefaultTimelineDate({ typeCode, values }: TypedValues): IsoDate | null {
   const { fields, isTimelineEligible } = getRecordType(typeCode);
-  if (!isTimelineEligible) return null;
-  const dateField = fields.find(({ key, type }) => type === 'date' && values[key]);
-  return dateField ? String(values[dateField.key]) : null;
+  const dateField = fields.find(({ type }) => type === 'date');
+  const value = dateField && values[dateField.key];
+  return isTimelineEligible && value ? String(value) : null;
 }

@@ -9,9 +9,12 @@ const KEYPAD_LETTERS = ['', '', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV'
 /** A toll-free prefix, then a mnemonic: "1-800-FLOWERS". */
 const VANITY_NUMBER_PATTERN =
   /\b(1?8(?:00|33|44|55|66|77|88))(?:[-.]|\)? (?=[A-Z\d-]{7}))([A-Za-z\d-]{7,})/g;
+/** Digits that are not part of a number: "24/7", "24 hours", "9am-5pm", "9-5pm" and "08:30". */
+const OPENING_HOURS_PATTERN =
+  /\b(24\/7|24[ -]?(h|hrs?|hours?)|(\d\d?-)?\d\d?(:\d\d)? ?[ap]m|\d\d?:\d\d)\b/gi;
 /** Digits with their punctuation, then an optional extension. */
 const CANDIDATE_PATTERN = /(\+?\d[\d ()./-]*)(?:,? ?(?:extension|ext|x|#)[.: ]*(\d+))?/gi;
-/** A complete North American number that other digits follow: "555-010-0142 24 hours". */
+/** A complete North American number that other digits follow: "555-010-0142 555-010-0199". */
 const NORTH_AMERICAN_PATTERN =
   /^((\+?1[ .(-]*)?[2-9]\d{2}[ .)-]*\d{3}[ .-]?|[2-9]\d{2}-)\d{4}(?= )/;
 
@@ -36,6 +39,7 @@ function normalizePhoneText(text: string): string {
       .replace(/\+[ (]+/g, '+')
       // The trunk prefix in "+44 (0)20…" is not dialed after a country code.
       .replace(/(\+\d+) ?\(0\)/g, '$1')
+      .replace(OPENING_HOURS_PATTERN, ';')
       .replace(VANITY_NUMBER_PATTERN, convertVanityNumber)
   );
 }
@@ -67,12 +71,7 @@ export function getDialableNumber(text: string): string | null {
   );
   const match =
     candidates.find(({ number }) => countDigits(number) >= MIN_FULL_NUMBER_DIGIT_COUNT) ??
-    // A short code such as 911 has no punctuation, unlike "24/7".
-    candidates.find(
-      ({ number }) =>
-        countDigits(number) >= MIN_SHORT_CODE_DIGIT_COUNT &&
-        text.replace(/ /g, '').includes(number),
-    );
+    candidates.find(({ number }) => countDigits(number) >= MIN_SHORT_CODE_DIGIT_COUNT);
 
   if (!match || countDigits(match.number) > MAX_DIGIT_COUNT) return null;
   return match.extension ? `${match.number},${match.extension}` : match.number;

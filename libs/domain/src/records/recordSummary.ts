@@ -29,8 +29,10 @@ function summarizeField(record: TypedValues, key: string): string | null {
   const text = joinLines(formatFieldValue(field, value));
   if (unit) return `${text} ${unit}`;
 
-  const prefix = field.type === 'number' ? field.label : field.summaryPrefix;
-  return prefix ? `${prefix} ${text}` : text;
+  const denominator = field.denominatorKey && record.values[field.denominatorKey];
+  const summary = denominator ? `${text}/${denominator}` : text;
+  if (field.summaryPrefix) return `${field.summaryPrefix} ${summary}`;
+  return field.type === 'number' ? `${field.label} ${summary}` : summary;
 }
 
 function summarizeFields(record: TypedValues, keys: readonly string[]): string {

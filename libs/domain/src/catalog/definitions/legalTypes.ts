@@ -169,6 +169,7 @@ export const LEGAL_TYPES: readonly RecordType[] = [
           donateSome: 'Donate some organs',
           doNotDonate: 'Do not donate',
         }),
+        'Choose whether to donate',
       ),
       SHARED_FIELDS.registry,
       SHARED_FIELDS.registrationNumber,

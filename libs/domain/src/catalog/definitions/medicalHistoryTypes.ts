@@ -181,16 +181,20 @@ export const MEDICAL_HISTORY_TYPES: readonly RecordType[] = [
     keywords: ['blood pressure', 'pulse', 'temperature', 'glucose', 'sugar'],
     fields: [
       requireField(SHARED_FIELDS.measurementDate),
-      defineNumber('systolicPressure', 'Blood pressure, top number'),
+      {
+        ...defineNumber('systolicPressure', 'Blood pressure, top number'),
+        summaryPrefix: 'Blood pressure',
+        denominatorKey: 'diastolicPressure',
+      },
       defineNumber('diastolicPressure', 'Blood pressure, bottom number'),
-      { ...defineNumber('heartRate', 'Pulse'), summaryPrefix: 'Pulse' },
+      defineNumber('heartRate', 'Pulse'),
       defineNumber('oxygenSaturation', 'Oxygen level (%)'),
       defineText('temperature', 'Temperature'),
       defineText('bloodGlucose', 'Blood sugar'),
       defineChoice('isBaseline', 'These are the usual readings', YES_NO),
     ],
     titleKeys: [],
-    subtitleKeys: ['measurementDate', 'heartRate'],
+    subtitleKeys: ['measurementDate', 'systolicPressure', 'heartRate'],
     isTimelineEligible: true,
   },
   {
