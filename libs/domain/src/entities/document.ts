@@ -28,3 +28,10 @@ export interface DocumentDraft extends Pick<
 > {
   bytes: Uint8Array;
 }
+
+/** A file in a form: stored already, or about to be. */
+export type Attachment = VaultDocument | DocumentDraft;
+
+export function isDraft(attachment: Attachment): attachment is DocumentDraft {
+  return 'bytes' in attachment;
+}

@@ -3,4 +3,5 @@ export * from './historyEvent';
 export * from './primitives';
 export * from './profile';
 export * from './record';
+export * from './reminder';
 export * from './settings';

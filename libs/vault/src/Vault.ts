@@ -1,0 +1,44 @@
+import {
+  createDeletionRepository,
+  type DeletionRepository,
+} from './repositories/deletionRepository';
+import {
+  createDocumentRepository,
+  type DocumentRepository,
+} from './repositories/documentRepository';
+import {
+  createHistoryEventRepository,
+  type HistoryEventRepository,
+} from './repositories/historyEventRepository';
+import { createProfileRepository, type ProfileRepository } from './repositories/profileRepository';
+import { createRecordRepository, type RecordRepository } from './repositories/recordRepository';
+import {
+  createReminderRepository,
+  type ReminderRepository,
+} from './repositories/reminderRepository';
+import type { VaultContext } from './repositories/VaultContext';
+
+export interface Vault {
+  profiles: ProfileRepository;
+  records: RecordRepository;
+  documents: DocumentRepository;
+  events: HistoryEventRepository;
+  reminders: ReminderRepository;
+  deletions: DeletionRepository;
+  /** `listener` runs after each committed change. Returns the function that unsubscribes. */
+  subscribeToChanges(listener: () => void): () => void;
+  close(): Promise<void>;
+}
+
+export function createVault(context: VaultContext): Vault {
+  return {
+    profiles: createProfileRepository(context),
+    records: createRecordRepository(context),
+    documents: createDocumentRepository(context),
+    events: createHistoryEventRepository(context),
+    reminders: createReminderRepository(context),
+    deletions: createDeletionRepository(context),
+    subscribeToChanges: (listener) => context.database.subscribeToChanges(listener),
+    close: () => context.database.close(),
+  };
+}

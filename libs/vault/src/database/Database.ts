@@ -1,0 +1,60 @@
+import type { SqlDatabase } from '@hearthfile/device';
+import { noop } from 'es-toolkit';
+import pLimit from 'p-limit';
+
+export type Connection = Pick<SqlDatabase, 'execute' | 'executeBatch'>;
+
+type Operation<Result> = (connection: Connection) => Promise<Result>;
+
+/**
+ * Serializes all access to the one connection.
+ * An operation must not call back into `Database`: it would wait for itself.
+ */
+export class Database {
+  private readonly runExclusive = pLimit(1);
+  private readonly changeListeners = new Set<() => void>();
+  private readonly connection: SqlDatabase;
+
+  constructor(connection: SqlDatabase) {
+    this.connection = connection;
+  }
+
+  /** No write runs between the queries of `operation`. */
+  runRead<Result>(operation: Operation<Result>): Promise<Result> {
+    return this.runExclusive(() => operation(this.connection));
+  }
+
+  /** A transaction that emits no change event, for data that the user did not enter. */
+  runTransaction<Result>(operation: Operation<Result>): Promise<Result> {
+    return this.runExclusive(async () => {
+      await this.connection.execute({ sql: 'BEGIN IMMEDIATE' });
+      try {
+        const result = await operation(this.connection);
+        await this.connection.execute({ sql: 'COMMIT' });
+        return result;
+      } catch (error) {
+        // After a full disk SQLite has rolled back by itself, and ROLLBACK fails.
+        await this.connection.execute({ sql: 'ROLLBACK' }).catch(noop);
+        throw error;
+      }
+    });
+  }
+
+  /** A transaction followed by the change event. */
+  async commitChange<Result>(operation: Operation<Result>): Promise<Result> {
+    const result = await this.runTransaction(operation);
+    this.changeListeners.forEach((listener) => listener());
+    return result;
+  }
+
+  subscribeToChanges(listener: () => void): () => void {
+    this.changeListeners.add(listener);
+    return () => {
+      this.changeListeners.delete(listener);
+    };
+  }
+
+  close(): Promise<void> {
+    return this.runExclusive(() => this.connection.close());
+  }
+}

@@ -1,0 +1,28 @@
+import { VaultOpenError } from '../VaultOpenError';
+import type { Database } from './Database';
+import { createEntityTables } from './migrations/001-entities';
+
+/** Migration N takes `user_version` from N - 1 to N. A released migration is never edited. */
+const MIGRATIONS: readonly (readonly string[])[] = [createEntityTables];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+export async function migrateSchema(database: Database): Promise<void> {
+  await database.runTransaction(async (connection) => {
+    const [row] = await connection.execute({ sql: 'PRAGMA user_version' });
+    const storedVersion = Number(row?.user_version);
+    if (storedVersion === SCHEMA_VERSION) return;
+    if (storedVersion > SCHEMA_VERSION) {
+      throw new VaultOpenError(
+        'newerVersion',
+        `user_version ${storedVersion} exceeds SCHEMA_VERSION ${SCHEMA_VERSION}`,
+      );
+    }
+
+    const statements = [
+      ...MIGRATIONS.slice(storedVersion).flat(),
+      `PRAGMA user_version = ${SCHEMA_VERSION}`,
+    ];
+    await connection.executeBatch(statements.map((sql) => ({ sql })));
+  });
+}

@@ -1,0 +1,15 @@
+export { type CacheFile, clearCache, createCacheFile } from './files/cacheFiles';
+export { archiveUnreadableVault, openVault } from './openVault';
+export type { Deletion } from './repositories/deletionRepository';
+export type { DocumentContent, DocumentSummary } from './repositories/documentRepository';
+export type {
+  HistoryEventDetail,
+  HistoryEventInput,
+  HistoryEventSummary,
+} from './repositories/historyEventRepository';
+export type { ProfileInput, ProfileSummary } from './repositories/profileRepository';
+export type { RecordDetail, RecordSummary, RecordTypeCount } from './repositories/recordRepository';
+export type { ReminderSummary } from './repositories/reminderRepository';
+export type { RecordInput } from './repositories/writeRecord';
+export type { Vault } from './Vault';
+export { VaultOpenError, type VaultOpenErrorCode } from './VaultOpenError';

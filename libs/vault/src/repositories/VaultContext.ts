@@ -1,0 +1,16 @@
+import type { DeviceServices } from '@hearthfile/device';
+
+import type { Database } from '../database/Database';
+import type { FileStore } from '../files/FileStore';
+
+export type VaultServices = Pick<
+  DeviceServices,
+  'crypto' | 'deviceKeyStore' | 'fileSystem' | 'imageResizer' | 'pdfPageRenderer' | 'sqlDatabase'
+>;
+
+/** What every repository is built from. */
+export interface VaultContext {
+  services: VaultServices;
+  database: Database;
+  fileStore: FileStore;
+}
