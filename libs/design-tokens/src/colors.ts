@@ -23,6 +23,8 @@ const lightColors = {
   warningSurface: '#FEF3C7',
   warningBorder: '#D97706',
   scrim: 'rgba(15, 23, 42, 0.4)',
+  ripple: 'rgba(124, 138, 158, 0.24)',
+  shadow: 'rgba(15, 23, 42, 0.14)',
 };
 
 export type ColorRole = keyof typeof lightColors;
@@ -51,6 +53,8 @@ const darkColors: Colors = {
   warningSurface: '#33260A',
   warningBorder: '#FBBF24',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  ripple: 'rgba(127, 142, 163, 0.28)',
+  shadow: 'rgba(0, 0, 0, 0.4)',
 };
 
 export const colorsByScheme = { light: lightColors, dark: darkColors } satisfies Record<

@@ -4,7 +4,11 @@ export const radii = { control: 10, card: 14, sheet: 20, pill: 999 } as const;
 
 export const sizes = {
   screenMargin: 16,
+  contentGap: 14,
   gridGap: 10,
+  cardPadding: 14,
+  barHeight: 48,
+  tabBarHeight: 60,
   buttonHeight: 52,
   inputHeight: 50,
   chipHeight: 38,
