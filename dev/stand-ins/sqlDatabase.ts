@@ -5,6 +5,9 @@ import Database from 'libsql';
 
 import { resolveWithin } from './resolveWithin';
 
+/** These statements name a file of their own, which `resolveWithin` would not see. */
+const OTHER_FILE_SQL_PATTERN = /\bATTACH\b|\bVACUUM\b.*\bINTO\b/is;
+
 /** A real SQLite file with FTS5. libsql encrypts it with its own cipher instead of SQLCipher. */
 export function createSqlDatabase(rootDirectory: string): SqlDatabase {
   let connection: Database.Database | null = null;
@@ -12,6 +15,7 @@ export function createSqlDatabase(rootDirectory: string): SqlDatabase {
 
   function executeStatement({ sql, parameters = [] }: SqlStatement): SqlRow[] {
     if (!connection) throw new Error(`The connection is closed; cannot execute ${sql}`);
+    if (OTHER_FILE_SQL_PATTERN.test(sql)) throw new RangeError(`sql ${sql} opens another file`);
     try {
       const statement = preparedStatements.get(sql) ?? connection.prepare(sql);
       preparedStatements.set(sql, statement);

@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+
+import e2eConfig from '../../playwright.config';
+
+export default defineConfig(e2eConfig, {
+  testDir: '.',
+  outputDir: '../../.output/screenshot-failures',
+  use: { deviceScaleFactor: 2 },
+});
