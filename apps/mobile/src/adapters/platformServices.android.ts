@@ -1,0 +1,17 @@
+import { createGoogleDrive } from '@hearthfile/backup';
+
+import { barcodeReader } from './android/barcodeReader';
+import { createGoogleAccount } from './android/createGoogleAccount';
+import { passwordManager } from './android/passwordManager';
+import { textRecognizer } from './android/textRecognizer';
+import type { PlatformServices } from './platformServices';
+
+const googleAccount = createGoogleAccount();
+
+export const platformServices: PlatformServices = {
+  barcodeReader,
+  cloudAccount: googleAccount,
+  cloudDrive: createGoogleDrive(googleAccount),
+  passwordManager,
+  textRecognizer,
+};
