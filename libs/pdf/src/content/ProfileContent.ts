@@ -1,0 +1,30 @@
+import type { HistoryEvent, IsoDate, VaultDocument, VaultRecord } from '@hearthfile/domain';
+import type { ProfileSummary, Vault } from '@hearthfile/vault';
+
+export interface ProfileContent {
+  profile: ProfileSummary;
+  records: VaultRecord[];
+  events: HistoryEvent[];
+  documents: VaultDocument[];
+}
+
+export interface FormatOptions {
+  today: IsoDate;
+  /** Prints sensitive identifiers in full. */
+  isRevealed: boolean;
+}
+
+/** Includes the records of hidden categories. Resolves null for a deleted profile. */
+export async function loadProfileContent(
+  vault: Vault,
+  profileId: string,
+): Promise<ProfileContent | null> {
+  const [profiles, records, events, documents] = await Promise.all([
+    vault.profiles.listProfiles(),
+    vault.records.listRecords(profileId),
+    vault.events.listEvents(profileId),
+    vault.documents.listAttachments(profileId),
+  ]);
+  const profile = profiles.find(({ id }) => id === profileId);
+  return profile ? { profile, records, events, documents } : null;
+}

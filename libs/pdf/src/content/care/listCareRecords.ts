@@ -1,0 +1,38 @@
+import { getRecordStatus, type IsoDate, type VaultRecord } from '@hearthfile/domain';
+import { sortBy } from 'es-toolkit';
+
+import { filterByType, omitFields } from '../selectRecords';
+
+/** Fields that a caregiver does not act on. An export still prints them. */
+const ADMINISTRATIVE_KEYS = ['allergenType', 'callOrder', 'confirmedBy', 'lotNumber'];
+
+/** A paused medication stays, because a caregiver must know not to give it. */
+function isRelevant(record: VaultRecord, today: IsoDate): boolean {
+  const status = getRecordStatus(record, today);
+  return !status?.isInactive || status.label === 'Paused';
+}
+
+function listRedundantKeys(
+  { values: { startDate, status } }: VaultRecord,
+  today: IsoDate,
+): string[] {
+  const keys = [...ADMINISTRATIVE_KEYS];
+  if (typeof startDate === 'string' && startDate <= today) keys.push('startDate');
+  if (status === 'active') keys.push('status');
+  return keys;
+}
+
+/**
+ * The records for a guide or emergency summary, with contacts in calling order.
+ * Stopped medications, resolved conditions and superseded weights are excluded.
+ */
+export function listCareRecords(records: readonly VaultRecord[], today: IsoDate): VaultRecord[] {
+  const weights = sortBy(filterByType(records, ['petWeight']), [
+    ({ values }) => values.measurementDate,
+  ]);
+  const supersededWeights = weights.slice(0, -1);
+
+  return sortBy(records, [({ values }) => values.callOrder ?? Infinity])
+    .filter((record) => isRelevant(record, today) && !supersededWeights.includes(record))
+    .map((record) => omitFields(record, listRedundantKeys(record, today)));
+}
