@@ -1,0 +1,74 @@
+import { existsSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
+
+import { colorsByScheme } from '@hearthfile/design-tokens';
+import { XMLValidator } from 'fast-xml-parser';
+
+import { APP_DIRECTORY, findCaptures, listProjectFiles, readProjectFile } from './projectFiles';
+
+const SOURCE_DIRECTORY = 'android/app/src/main';
+const MAIN_ACTIVITY_PATH = `${SOURCE_DIRECTORY}/java/app/hearthfile/MainActivity.kt`;
+
+const xmlPaths = listProjectFiles('android', /\.xml$/);
+
+const gradleReferences = listProjectFiles('android', /\.gradle$/).flatMap((scriptPath) =>
+  findCaptures(scriptPath, /(?:file|includeBuild)\("([^"]+)"\)/g).map((path) => [path, scriptPath]),
+);
+
+const resourceReferences = xmlPaths.flatMap((path) => findCaptures(path, /[">]@(\w+\/[\w.]+)/g));
+
+/** Returns each resource as `type/name`. */
+function listResources() {
+  const fileResources = listProjectFiles(`${SOURCE_DIRECTORY}/res`, /\.(png|xml)$/).map((path) =>
+    path.replace(/^.*\/res\/([a-z]+)[^/]*\/(\w+)\.\w+$/, '$1/$2'),
+  );
+  const valueResources = xmlPaths
+    .flatMap((path) => [...readProjectFile(path).matchAll(/<(color|string|style) name="([^"]+)"/g)])
+    .map(([, type, name]) => `${type}/${name}`);
+  return [...fileResources, ...valueResources];
+}
+
+it.each(xmlPaths)('parses %s', (path) => {
+  expect(XMLValidator.validate(readProjectFile(path))).toBe(true);
+});
+
+it.each(gradleReferences)('resolves the path %s of %s', (path, scriptPath) => {
+  expect(existsSync(resolve(APP_DIRECTORY, dirname(scriptPath), path))).toBe(true);
+});
+
+it.each([...new Set(resourceReferences)])('defines the resource %s', (resource) => {
+  expect(listResources()).toContain(resource);
+});
+
+it('defines the icon that notifications use', () => {
+  const [iconName] = findCaptures('src/adapters/triggerNotifications.ts', /smallIcon: '(\w+)'/g);
+
+  expect(listResources()).toContain(`drawable/${iconName}`);
+});
+
+it.each(findCaptures(`${SOURCE_DIRECTORY}/AndroidManifest.xml`, /android:name="\.(\w+)"/g))(
+  'defines the manifest class %s',
+  (className) => {
+    const source = readProjectFile(`${SOURCE_DIRECTORY}/java/app/hearthfile/${className}.kt`);
+
+    expect(source).toContain(`class ${className} `);
+  },
+);
+
+it('starts the headless task that JavaScript registers', () => {
+  const [taskKey] = findCaptures(MAIN_ACTIVITY_PATH, /BACKGROUND_TASK_KEY = "(\w+)"/g);
+
+  expect(readProjectFile('src/adapters/registerBackgroundTask.ts')).toContain(`'${taskKey}'`);
+});
+
+it.each([
+  ['light', 'values'],
+  ['dark', 'values-night'],
+])('uses the %s design tokens in %s', (scheme, directory) => {
+  const { accent, background } = colorsByScheme[scheme];
+
+  expect(findCaptures(`${SOURCE_DIRECTORY}/res/${directory}/colors.xml`, />(#\w+)</g)).toEqual([
+    accent,
+    background,
+  ]);
+});
