@@ -1,0 +1,10 @@
+export { classifyDocument } from './extraction/classification/classifyDocument';
+export { extractDocument } from './extraction/extractDocument';
+export type * from './extraction/types';
+export * from './flow/findRecordToUpdate';
+export * from './flow/holderMatching';
+export * from './flow/isAlreadySaved';
+export * from './flow/planMedicationFromPrescription';
+export * from './import/ImportError';
+export * from './import/importFile';
+export * from './import/importPhoto';
