@@ -6,3 +6,5 @@ export * from './profiles/presentation';
 export * from './records';
 export * from './text/foldText';
 export * from './text/phrases';
+export * from './timeline/buildTimeline';
+export * from './timeline/describeTimelineEntry';

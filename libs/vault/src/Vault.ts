@@ -17,6 +17,7 @@ import {
   type ReminderRepository,
 } from './repositories/reminderRepository';
 import type { VaultContext } from './repositories/VaultContext';
+import { createSearchRepository, type SearchRepository } from './search/searchRepository';
 
 export interface Vault {
   profiles: ProfileRepository;
@@ -24,6 +25,7 @@ export interface Vault {
   documents: DocumentRepository;
   events: HistoryEventRepository;
   reminders: ReminderRepository;
+  search: SearchRepository;
   deletions: DeletionRepository;
   /** `listener` runs after each committed change. Returns the function that unsubscribes. */
   subscribeToChanges(listener: () => void): () => void;
@@ -37,6 +39,7 @@ export function createVault(context: VaultContext): Vault {
     documents: createDocumentRepository(context),
     events: createHistoryEventRepository(context),
     reminders: createReminderRepository(context),
+    search: createSearchRepository(context),
     deletions: createDeletionRepository(context),
     subscribeToChanges: (listener) => context.database.subscribeToChanges(listener),
     close: () => context.database.close(),

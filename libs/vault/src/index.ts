@@ -9,7 +9,11 @@ export type {
 } from './repositories/historyEventRepository';
 export type { ProfileInput, ProfileSummary } from './repositories/profileRepository';
 export type { RecordDetail, RecordSummary, RecordTypeCount } from './repositories/recordRepository';
-export type { ReminderSummary } from './repositories/reminderRepository';
+export type { ReminderSchedule, ReminderSummary } from './repositories/reminderRepository';
 export type { RecordInput } from './repositories/writeRecord';
+export type { SearchResult } from './search/buildSearchResult';
+export type { TextSegment } from './search/buildSegments';
+export { MAX_QUERY_LENGTH } from './search/parseQuery';
+export { MAX_SEARCH_RESULT_COUNT, type SearchResults } from './search/searchRepository';
 export type { Vault } from './Vault';
 export { VaultOpenError, type VaultOpenErrorCode } from './VaultOpenError';

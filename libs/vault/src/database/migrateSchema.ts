@@ -1,9 +1,10 @@
 import { VaultOpenError } from '../VaultOpenError';
 import type { Database } from './Database';
 import { createEntityTables } from './migrations/001-entities';
+import { createSearchTables } from './migrations/002-search';
 
 /** Migration N takes `user_version` from N - 1 to N. A released migration is never edited. */
-const MIGRATIONS: readonly (readonly string[])[] = [createEntityTables];
+const MIGRATIONS: readonly (readonly string[])[] = [createEntityTables, createSearchTables];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

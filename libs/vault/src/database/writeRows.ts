@@ -1,3 +1,4 @@
+import { removeFromSearchIndex, updateSearchIndex } from '../search/updateSearchIndex';
 import type { Connection } from './Database';
 import { buildUpsertStatement, TABLE_NAMES, type TableName, type VaultRows } from './tables';
 
@@ -7,6 +8,7 @@ export async function writeRows(connection: Connection, rows: Partial<VaultRows>
     (rows[tableName] ?? []).map((entity) => buildUpsertStatement(tableName, entity)),
   );
   await connection.executeBatch(upserts);
+  await updateSearchIndex(connection, rows);
 }
 
 /** Removes rows for good, unlike a soft delete. */
@@ -17,4 +19,5 @@ export async function removeRows(
 ): Promise<void> {
   const sql = `DELETE FROM ${tableName} WHERE id IN (SELECT value FROM json_each(?))`;
   await connection.executeBatch([{ sql, parameters: [JSON.stringify(ids)] }]);
+  await removeFromSearchIndex(connection, ids);
 }

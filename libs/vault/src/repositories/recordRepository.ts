@@ -29,6 +29,8 @@ export interface RecordRepository {
   getRecordDetail(recordId: string): Promise<RecordDetail | null>;
   /** In the order of their creation, and of every type unless `typeCodes` is given. */
   listRecords(profileId: string, typeCodes?: readonly string[]): Promise<RecordSummary[]>;
+  /** The records that are flagged for the timeline, in the order of their creation. */
+  listTimelineRecords(profileId: string): Promise<RecordSummary[]>;
   countRecordsByType(profileId: string): Promise<RecordTypeCount[]>;
   saveRecord(input: RecordInput): Promise<VaultRecord>;
   /** Saves all of `inputs` or none. */
@@ -38,13 +40,19 @@ export interface RecordRepository {
   copyRecord(recordId: string, profileId: string): Promise<VaultRecord>;
 }
 
-const SELECT_RECORDS = `
-  SELECT *,
-    (SELECT count(*) FROM documents WHERE recordId = records.id AND deletedAt IS NULL) AS documentCount
-  FROM records
-  WHERE profileId = ?1 AND deletedAt IS NULL
-    AND (?2 IS NULL OR typeCode IN (SELECT value FROM json_each(?2)))
-  ORDER BY createdAt, rowid`;
+function buildSummaryQuery(condition: string): string {
+  return `
+    SELECT *,
+      (SELECT count(*) FROM documents WHERE recordId = records.id AND deletedAt IS NULL) AS documentCount
+    FROM records
+    WHERE profileId = ?1 AND deletedAt IS NULL AND (${condition})
+    ORDER BY createdAt, rowid`;
+}
+
+const SELECT_RECORDS = buildSummaryQuery(
+  '?2 IS NULL OR typeCode IN (SELECT value FROM json_each(?2))',
+);
+const SELECT_TIMELINE_RECORDS = buildSummaryQuery('onTimeline');
 
 const COUNT_RECORDS_BY_TYPE = `
   SELECT typeCode, count(*) AS recordCount FROM records
@@ -76,6 +84,12 @@ export function createRecordRepository({
     listRecords(profileId, typeCodes) {
       const parameters = [profileId, typeCodes ? JSON.stringify(typeCodes) : null];
       return database.runRead((connection) => selectRows(connection, SELECT_RECORDS, parameters));
+    },
+
+    listTimelineRecords(profileId) {
+      return database.runRead((connection) =>
+        selectRows(connection, SELECT_TIMELINE_RECORDS, [profileId]),
+      );
     },
 
     countRecordsByType(profileId) {

@@ -1,4 +1,11 @@
-import type { IsoDate, Reminder, VaultRecord } from '@hearthfile/domain';
+import {
+  getRecordStatus,
+  getToday,
+  type IsoDate,
+  type Reminder,
+  toIsoDate,
+  type VaultRecord,
+} from '@hearthfile/domain';
 
 import type { Connection } from '../database/Database';
 import { selectRows } from '../database/selectRows';
@@ -11,16 +18,45 @@ export interface ReminderSummary
   expiresOn: IsoDate;
 }
 
-export interface ReminderRepository {
-  /** The reminders of all live records, dismissed ones included, by expiry. */
-  listReminders(): Promise<ReminderSummary[]>;
-  setDismissed(recordId: string, isDismissed: boolean): Promise<void>;
+/** The columns that follow this phone's clock, time zone and pending notifications. */
+export type ReminderSchedule = Pick<Reminder, 'fireAt' | 'notificationId' | 'state'>;
+
+export interface ScheduleUpdate {
+  previous: Reminder;
+  next: ReminderSchedule;
 }
 
-const SELECT_REMINDERS = `
-  SELECT reminders.*, profileId, typeCode, "values", expiresOn, reminderDays
-  FROM records JOIN reminders ON reminders.recordId = records.id
-  WHERE expiresOn IS NOT NULL AND deletedAt IS NULL ORDER BY expiresOn`;
+export interface ReminderRepository {
+  /** By expiry, dismissed ones included. A record that is deleted, stopped or ended has none. */
+  listReminders(): Promise<ReminderSummary[]>;
+  /** Those of `listReminders` that are overdue or due now, and not dismissed. */
+  listDueReminders(today: IsoDate): Promise<ReminderSummary[]>;
+  setDismissed(recordId: string, isDismissed: boolean): Promise<void>;
+  /** Emits no change event. Skips a reminder that has changed since `previous` was read. */
+  updateSchedules(updates: readonly ScheduleUpdate[]): Promise<void>;
+}
+
+function buildReminderQuery(condition: string): string {
+  return `
+    SELECT reminders.*, profileId, typeCode, "values", expiresOn, reminderDays
+    FROM records JOIN reminders ON reminders.recordId = records.id
+    WHERE expiresOn IS NOT NULL AND deletedAt IS NULL AND ${condition} ORDER BY expiresOn`;
+}
+
+const SELECT_REMINDERS = buildReminderQuery('TRUE');
+const SELECT_DUE_REMINDERS = buildReminderQuery(
+  `state != 'dismissed' AND julianday(expiresOn) - reminderDays <= julianday(?)`,
+);
+
+const UPDATE_SCHEDULE = `
+  UPDATE reminders SET fireAt = ?, notificationId = ?, state = ?
+  WHERE id = ? AND fireAt = ? AND state = ?`;
+
+/** A course of medication that ends before its reminder fires needs no refill either. */
+function isApplicable(reminder: ReminderSummary, today: IsoDate): boolean {
+  const fireDate = toIsoDate(new Date(reminder.fireAt));
+  return !getRecordStatus(reminder, fireDate > today ? fireDate : today)?.isInactive;
+}
 
 export async function findReminder(
   connection: Connection,
@@ -36,8 +72,19 @@ export async function findReminder(
 
 export function createReminderRepository({ database }: VaultContext): ReminderRepository {
   return {
-    listReminders() {
-      return database.runRead((connection) => selectRows(connection, SELECT_REMINDERS));
+    async listReminders() {
+      const today = getToday();
+      const reminders = await database.runRead((connection) =>
+        selectRows<ReminderSummary>(connection, SELECT_REMINDERS),
+      );
+      return reminders.filter((reminder) => isApplicable(reminder, today));
+    },
+
+    async listDueReminders(today) {
+      const reminders = await database.runRead((connection) =>
+        selectRows<ReminderSummary>(connection, SELECT_DUE_REMINDERS, [today]),
+      );
+      return reminders.filter((reminder) => isApplicable(reminder, today));
     },
 
     setDismissed(recordId, isDismissed) {
@@ -47,6 +94,22 @@ export function createReminderRepository({ database }: VaultContext): ReminderRe
         const state = isDismissed ? 'dismissed' : 'scheduled';
         await writeRows(connection, { reminders: [{ ...reminder, state }] });
       });
+    },
+
+    async updateSchedules(updates) {
+      if (updates.length === 0) return;
+      const statements = updates.map(({ previous, next }) => ({
+        sql: UPDATE_SCHEDULE,
+        parameters: [
+          next.fireAt,
+          next.notificationId,
+          next.state,
+          previous.id,
+          previous.fireAt,
+          previous.state,
+        ],
+      }));
+      await database.runTransaction((connection) => connection.executeBatch(statements));
     },
   };
 }

@@ -1,0 +1,2 @@
+export { type NotificationSync, startNotificationSync } from './startNotificationSync';
+export { syncNotifications } from './syncNotifications';

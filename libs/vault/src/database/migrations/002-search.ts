@@ -1,0 +1,23 @@
+/** Everything here is derived from the entity tables, so no backup contains it. */
+export const createSearchTables = [
+  `CREATE TABLE searchEntries (
+    entryId INTEGER PRIMARY KEY,
+    entityId TEXT NOT NULL UNIQUE,
+    profileName TEXT NOT NULL
+  ) STRICT`,
+
+  // The rowid is an entryId. The text arrives folded, and only its trigrams are stored.
+  `CREATE VIRTUAL TABLE searchIndex USING fts5 (
+    profileName, title, keywords, details, recognizedText,
+    tokenize = 'trigram case_sensitive 1', content = '', contentless_delete = 1
+  )`,
+
+  // Every value that a sensitive field of the record has or had.
+  `CREATE TABLE sensitiveValues (
+    recordId TEXT NOT NULL REFERENCES records (id) ON DELETE CASCADE,
+    canonicalText TEXT NOT NULL,
+    mask TEXT NOT NULL,
+    scope TEXT NOT NULL,
+    PRIMARY KEY (recordId, canonicalText)
+  ) STRICT, WITHOUT ROWID`,
+];

@@ -1,0 +1,53 @@
+import { uniq, uniqBy } from 'es-toolkit';
+
+import { normalizeText, splitTokens } from './normalizeText';
+import { TOKEN_SEPARATOR } from './toIndexedText';
+
+export const MAX_QUERY_LENGTH = 100;
+
+const TRIGRAM_LENGTH = 3;
+const POSSESSIVE_PATTERN = /(\S)['’]s(?=\s|$)/gi;
+
+/** One word of a query. */
+export interface SearchTerm {
+  /** The forms in which the index can contain the term. */
+  indexedForms: string[];
+  /** A term that is shorter than a trigram matches only at the start of a token. */
+  isShort: boolean;
+  /** Finds the term in normalized text. */
+  pattern: RegExp;
+}
+
+function isDigitToken(token: string): boolean {
+  return /^\d/.test(token);
+}
+
+function buildPattern(tokens: readonly string[], isShort: boolean): RegExp {
+  const source = tokens
+    .map((token) => Array.from(token).join(isDigitToken(token) ? '[- ]*' : '-*'))
+    .join('[-\\s]*');
+  const tokenStart = isDigitToken(source) ? '(?<!\\d)' : '(?<![^-\\s\\d])';
+  return new RegExp(isShort ? tokenStart + source : source, 'g');
+}
+
+function buildTerm(tokens: readonly string[]): SearchTerm {
+  const compound = tokens.join('');
+  const tokenSequence = tokens.join(TOKEN_SEPARATOR);
+  const isShort = Array.from(compound).length < TRIGRAM_LENGTH;
+  return {
+    // A short compound is too unspecific: "0.5" would find every "05".
+    indexedForms: isShort ? [tokenSequence] : uniq([tokenSequence, compound]),
+    isShort,
+    pattern: buildPattern(tokens, isShort),
+  };
+}
+
+/** Punctuation is not searched for, so a `query` that has nothing else has no terms. */
+export function parseQuery(query: string): SearchTerm[] {
+  const text = query.trim().slice(0, MAX_QUERY_LENGTH).replace(POSSESSIVE_PATTERN, '$1');
+  const tokenLists = normalizeText(text)
+    .split(/\s+/)
+    .map(splitTokens)
+    .filter((tokens) => tokens.length > 0);
+  return uniqBy(tokenLists, (tokens) => tokens.join()).map(buildTerm);
+}

@@ -1,0 +1,75 @@
+import { groupBy, sortBy } from 'es-toolkit';
+
+import type { Connection } from '../database/Database';
+import { selectRowsByIds } from '../database/selectRows';
+import type { VaultContext } from '../repositories/VaultContext';
+import { buildSearchResult, type SearchResult } from './buildSearchResult';
+import { createMasker, type Masker } from './createMasker';
+import { listSearchItems, type SearchItem } from './listSearchItems';
+import { parseQuery } from './parseQuery';
+import { rankEntities } from './rankEntities';
+import { selectSensitiveValues } from './sensitiveValues';
+
+export const MAX_SEARCH_RESULT_COUNT = 50;
+
+export interface SearchResults {
+  /** Each group is ordered by rank, and the groups by the rank of their first result. */
+  groups: { profileId: string; results: SearchResult[] }[];
+  /** True when more than `MAX_SEARCH_RESULT_COUNT` entities match. */
+  isTruncated: boolean;
+}
+
+export interface SearchRepository {
+  /** Finds the entities that have every word of `query`, which is plain text. */
+  searchVault(query: string): Promise<SearchResults>;
+}
+
+async function selectSearchItems(
+  connection: Connection,
+  entityIds: readonly string[],
+): Promise<SearchItem[]> {
+  const items = listSearchItems({
+    profiles: await selectRowsByIds(connection, 'profiles', entityIds),
+    records: await selectRowsByIds(connection, 'records', entityIds),
+    historyEvents: await selectRowsByIds(connection, 'historyEvents', entityIds),
+    documents: await selectRowsByIds(connection, 'documents', entityIds),
+  });
+  return sortBy(items, [({ target }) => entityIds.indexOf(target.id)]);
+}
+
+export function createSearchRepository({ database }: VaultContext): SearchRepository {
+  let cachedMasker: Masker | null = null;
+  database.subscribeToChanges(() => {
+    cachedMasker = null;
+  });
+
+  async function loadMasker(connection: Connection): Promise<Masker> {
+    cachedMasker ??= createMasker(await selectSensitiveValues(connection));
+    return cachedMasker;
+  }
+
+  return {
+    async searchVault(query) {
+      const terms = parseQuery(query);
+      if (terms.length === 0) return { groups: [], isTruncated: false };
+
+      return database.runRead(async (connection) => {
+        const entityIds = await rankEntities(connection, terms, MAX_SEARCH_RESULT_COUNT + 1);
+        const items = await selectSearchItems(
+          connection,
+          entityIds.slice(0, MAX_SEARCH_RESULT_COUNT),
+        );
+        const masker = await loadMasker(connection);
+        const rankedResults = items.map((item) => buildSearchResult(item, terms, masker));
+        const resultsByProfileId = groupBy(rankedResults, ({ profileId }) => profileId);
+        return {
+          groups: Object.entries(resultsByProfileId).map(([profileId, results]) => ({
+            profileId,
+            results,
+          })),
+          isTruncated: entityIds.length > MAX_SEARCH_RESULT_COUNT,
+        };
+      });
+    },
+  };
+}
