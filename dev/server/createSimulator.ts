@@ -7,6 +7,7 @@ import { mapValues } from 'es-toolkit';
 
 import type { RpcCall } from '../rpc/protocol';
 import { getSamplePath } from '../samples/getSamplePath';
+import { seedSampleFamily } from '../samples/seedSampleFamily';
 import { createHtmlToPdfConverter } from '../stand-ins/htmlToPdfConverter';
 import { createPhoneControls, type PhoneControls } from '../stand-ins/phoneControls';
 import { createPhoneServices, type PhoneServices } from '../stand-ins/phoneServices';
@@ -24,6 +25,8 @@ interface SimulatorService {
   erasePhone(): Promise<void>;
   /** Erases both phones and their cloud account. */
   eraseAllData(): Promise<void>;
+  /** Erases all data first. */
+  installSampleFamily(): Promise<void>;
 }
 
 export interface RemoteServices extends PhoneServices {
@@ -81,6 +84,10 @@ export function createSimulator(dataDirectory: string): Simulator {
         },
         erasePhone: () => erasePhone(phoneName),
         eraseAllData,
+        async installSampleFamily() {
+          await eraseAllData();
+          await seedSampleFamily(phones[phoneName].services);
+        },
       },
     };
     return { controls, services, rootDirectory, driveDirectory };

@@ -10,6 +10,7 @@ const { PORT = '5173', HEARTHFILE_DATA_DIRECTORY = '.output/dev' } = process.env
 async function startDevServer(): Promise<void> {
   const dataDirectory = resolve(HEARTHFILE_DATA_DIRECTORY);
   const simulator = createSimulator(dataDirectory);
+  if (!simulator.hasData()) await simulator.phones.first.services.simulator.installSampleFamily();
 
   const httpServer = createServer();
   const vite = await import('vite');

@@ -62,6 +62,9 @@ export function ControlsPage({ servicesByPhone }: Props): ReactElement {
               <option value="second">Second, same drive</option>
             </select>
           </label>
+          <button onClick={() => reinstallApp(simulator.installSampleFamily)}>
+            Sample family, empty drive
+          </button>
           <button onClick={() => reinstallApp(simulator.eraseAllData)}>
             Fresh install, empty drive
           </button>

@@ -41,6 +41,11 @@ export class BrowserPhone {
     await this.unlockApp();
   }
 
+  async openSampleFamily(): Promise<void> {
+    await this.services.simulator.installSampleFamily();
+    await this.launchAndUnlockApp();
+  }
+
   /** react-native-web derives AppState from the document's visibility. */
   async setAppState(appState: 'active' | 'background'): Promise<void> {
     await this.page.evaluate(
