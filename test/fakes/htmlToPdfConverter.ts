@@ -10,7 +10,7 @@ export interface FakeHtmlToPdfConverter extends HtmlToPdfConverter {
   readonly conversions: Conversion[];
 }
 
-/** Records the HTML without rendering it, and resolves a valid PDF of one page. */
+/** Records the HTML without rendering it. The PDF has one page per `<footer>`, and at least one. */
 export function createFakeHtmlToPdfConverter(): FakeHtmlToPdfConverter {
   const conversions: Conversion[] = [];
 
@@ -20,7 +20,10 @@ export function createFakeHtmlToPdfConverter(): FakeHtmlToPdfConverter {
     async convertHtml(html, layout) {
       conversions.push({ html, layout });
       const pdf = await PDFDocument.create();
-      pdf.addPage([layout.width, layout.height]).drawText(`Conversion ${conversions.length}`);
+      const pageCount = html.match(/<footer>/g)?.length ?? 1;
+      for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
+        pdf.addPage([layout.width, layout.height]).drawText(`Page ${pageNumber}`);
+      }
       // By default, pdf-lib yields with setTimeout, which never fires under fake timers.
       return pdf.save({ objectsPerTick: Infinity });
     },
