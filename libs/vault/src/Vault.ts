@@ -18,6 +18,16 @@ import {
 } from './repositories/reminderRepository';
 import type { VaultContext } from './repositories/VaultContext';
 import { createSearchRepository, type SearchRepository } from './search/searchRepository';
+import {
+  type BackupPointRepository,
+  createBackupPointRepository,
+} from './snapshot/backupPointRepository';
+import {
+  type BackupStateRepository,
+  createBackupStateRepository,
+} from './snapshot/backupStateRepository';
+import { createRestoreRepository, type RestoreRepository } from './snapshot/restoreRepository';
+import { createSnapshotRepository, type SnapshotRepository } from './snapshot/snapshotRepository';
 
 export interface Vault {
   profiles: ProfileRepository;
@@ -27,6 +37,10 @@ export interface Vault {
   reminders: ReminderRepository;
   search: SearchRepository;
   deletions: DeletionRepository;
+  snapshots: SnapshotRepository;
+  restores: RestoreRepository;
+  backupState: BackupStateRepository;
+  backupPoints: BackupPointRepository;
   /** `listener` runs after each committed change. Returns the function that unsubscribes. */
   subscribeToChanges(listener: () => void): () => void;
   close(): Promise<void>;
@@ -41,6 +55,10 @@ export function createVault(context: VaultContext): Vault {
     reminders: createReminderRepository(context),
     search: createSearchRepository(context),
     deletions: createDeletionRepository(context),
+    snapshots: createSnapshotRepository(context),
+    restores: createRestoreRepository(context),
+    backupState: createBackupStateRepository(context),
+    backupPoints: createBackupPointRepository(context),
     subscribeToChanges: (listener) => context.database.subscribeToChanges(listener),
     close: () => context.database.close(),
   };

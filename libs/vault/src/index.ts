@@ -15,5 +15,6 @@ export type { SearchResult } from './search/buildSearchResult';
 export type { TextSegment } from './search/buildSegments';
 export { MAX_QUERY_LENGTH } from './search/parseQuery';
 export { MAX_SEARCH_RESULT_COUNT, type SearchResults } from './search/searchRepository';
+export * from './snapshot';
 export type { Vault } from './Vault';
 export { VaultOpenError, type VaultOpenErrorCode } from './VaultOpenError';

@@ -2,9 +2,14 @@ import { VaultOpenError } from '../VaultOpenError';
 import type { Database } from './Database';
 import { createEntityTables } from './migrations/001-entities';
 import { createSearchTables } from './migrations/002-search';
+import { createBackupTables } from './migrations/003-backup';
 
 /** Migration N takes `user_version` from N - 1 to N. A released migration is never edited. */
-const MIGRATIONS: readonly (readonly string[])[] = [createEntityTables, createSearchTables];
+const MIGRATIONS: readonly (readonly string[])[] = [
+  createEntityTables,
+  createSearchTables,
+  createBackupTables,
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

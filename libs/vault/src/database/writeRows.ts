@@ -1,4 +1,5 @@
 import { removeFromSearchIndex, updateSearchIndex } from '../search/updateSearchIndex';
+import { buildChangeStatements } from '../snapshot/changeTracking';
 import type { Connection } from './Database';
 import { buildUpsertStatement, TABLE_NAMES, type TableName, type VaultRows } from './tables';
 
@@ -7,7 +8,8 @@ export async function writeRows(connection: Connection, rows: Partial<VaultRows>
   const upserts = TABLE_NAMES.flatMap((tableName) =>
     (rows[tableName] ?? []).map((entity) => buildUpsertStatement(tableName, entity)),
   );
-  await connection.executeBatch(upserts);
+  const ids = Object.values(rows).flatMap((entities) => entities.map(({ id }) => id));
+  await connection.executeBatch([...upserts, ...buildChangeStatements(ids)]);
   await updateSearchIndex(connection, rows);
 }
 
@@ -18,6 +20,9 @@ export async function removeRows(
   ids: readonly string[],
 ): Promise<void> {
   const sql = `DELETE FROM ${tableName} WHERE id IN (SELECT value FROM json_each(?))`;
-  await connection.executeBatch([{ sql, parameters: [JSON.stringify(ids)] }]);
+  await connection.executeBatch([
+    { sql, parameters: [JSON.stringify(ids)] },
+    ...buildChangeStatements(ids),
+  ]);
   await removeFromSearchIndex(connection, ids);
 }

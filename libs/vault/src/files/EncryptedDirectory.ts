@@ -14,6 +14,11 @@ export class EncryptedDirectory {
     this.directory = directory;
   }
 
+  /** Uses the same key, so a file can be moved between the two directories. */
+  withDirectory(directory: string): EncryptedDirectory {
+    return new EncryptedDirectory(this.services, this.key, directory);
+  }
+
   getPath(name: string): string {
     return `${this.directory}/${name}`;
   }

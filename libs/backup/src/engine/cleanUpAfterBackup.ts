@@ -1,0 +1,53 @@
+import { countDaysBetween, getToday } from '@hearthfile/domain';
+import type { LocalPoint } from '@hearthfile/vault';
+
+import type { BackupContext } from '../BackupContext';
+import { deleteInstallationFiles } from '../drive/deleteInstallationFiles';
+import type { Listing } from '../drive/listing';
+import { createBackupCipher } from '../format/BackupCipher';
+import { listUnsavedFiles } from './listUnsavedFiles';
+import { selectExpiredPoints } from './retention';
+
+const STAGED_FILE_RETENTION_DAYS = 7;
+
+/** A file that is deleted from the record first is deleted from the drive by any later run. */
+async function prunePoints(
+  { services, vault, drive, keys }: BackupContext,
+  listing: Listing,
+): Promise<void> {
+  const expiredPoints = selectExpiredPoints(await vault.backupPoints.listPoints(), getToday());
+  await vault.backupPoints.removePoints(expiredPoints.map((point) => point.sequence));
+
+  const { installationId } = await vault.backupState.getState();
+  const cipher = await createBackupCipher(
+    services.crypto,
+    await keys.loadCurrentKey(),
+    installationId,
+  );
+  const vaultChunks = await cipher.listChunks(await vault.snapshots.listFiles());
+  const keptNames = new Set([
+    ...(await vault.backupPoints.listReferencedFileNames()),
+    ...vaultChunks.map((chunk) => chunk.name),
+  ]);
+  await deleteInstallationFiles(drive, listing, installationId, keptNames);
+}
+
+export async function deleteStagedFiles({ vault }: BackupContext): Promise<void> {
+  await vault.restores.deleteUnusedFiles();
+  await vault.backupState.updateState(() => ({ stagedOn: null }));
+}
+
+/** Purges and prunes. `listing` must show every file of `newestPoint` uploaded. */
+export async function cleanUpAfterBackup(
+  context: BackupContext,
+  listing: Listing,
+  newestPoint: LocalPoint,
+): Promise<void> {
+  await context.vault.snapshots.purgeDeletedRows(await listUnsavedFiles(context, newestPoint));
+  await prunePoints(context, listing);
+
+  const { stagedOn } = await context.vault.backupState.getState();
+  if (stagedOn && countDaysBetween(stagedOn, getToday()) > STAGED_FILE_RETENTION_DAYS) {
+    await deleteStagedFiles(context);
+  }
+}

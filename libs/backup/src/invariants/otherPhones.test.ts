@@ -1,0 +1,138 @@
+import {
+  addRecord,
+  advanceDays,
+  countRecords,
+  createBackupPhone,
+  createFamilyPhone,
+  createPoint,
+  launchApp,
+  listDriveFiles,
+  restoreOnNewPhone,
+} from '@hearthfile/test/backup';
+
+import { getInstallationId } from '../format/fileNames';
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') }));
+
+async function createOldPhone() {
+  const oldPhone = await createFamilyPhone();
+  const pointId = await createPoint(oldPhone);
+  return { oldPhone, pointId, oldInstallationId: getInstallationId(pointId) };
+}
+
+describe('invariant 3: an installation deletes only files with its own id', () => {
+  it('keeps every file of another phone at any age', async () => {
+    const { oldPhone } = await createOldPhone();
+    const oldNames = listDriveFiles(oldPhone);
+    advanceDays(400);
+    const newPhone = await createFamilyPhone({ sameAccountAs: oldPhone });
+
+    for (let index = 0; index < 12; index++) {
+      await addRecord(newPhone);
+      await createPoint(newPhone);
+    }
+
+    expect(listDriveFiles(oldPhone)).toEqual(expect.arrayContaining(oldNames));
+  });
+
+  it('refuses to remove the backups of another phone before an upload or a restore', async () => {
+    const { oldPhone, oldInstallationId } = await createOldPhone();
+    const newPhone = await createFamilyPhone({
+      sameAccountAs: oldPhone,
+      cloudMode: 'uploadPending',
+    });
+    await createPoint(newPhone);
+
+    await expect(newPhone.backup.removeOtherBackups(oldInstallationId)).rejects.toThrow(
+      'canRemoveOtherBackups is false',
+    );
+  });
+
+  it('offers the removal after a completed restore', async () => {
+    const { oldPhone, pointId } = await createOldPhone();
+
+    const newPhone = await restoreOnNewPhone(oldPhone, pointId);
+
+    expect(newPhone.getStatus().canRemoveOtherBackups).toBe(true);
+  });
+
+  it('removes every file of the other phone on request, and none of its own', async () => {
+    const { oldPhone, pointId, oldInstallationId } = await createOldPhone();
+    const newPhone = await restoreOnNewPhone(oldPhone, pointId);
+    const newPointId = await createPoint(newPhone);
+
+    await newPhone.backup.removeOtherBackups(oldInstallationId);
+
+    expect(listDriveFiles(newPhone).map(getInstallationId)).not.toContain(oldInstallationId);
+    expect(await countRecords(await restoreOnNewPhone(newPhone, newPointId))).toBe(1);
+  });
+
+  it('refuses to remove its own backups', async () => {
+    const { oldPhone, oldInstallationId } = await createOldPhone();
+
+    await expect(oldPhone.backup.removeOtherBackups(oldInstallationId)).rejects.toThrow(
+      'is this installation',
+    );
+  });
+});
+
+describe('invariant 13: an empty listing proves nothing', () => {
+  it('offers the newest point of another phone when a later listing first shows it', async () => {
+    const oldPhone = await createFamilyPhone();
+    const newPhone = await createFamilyPhone({ sameAccountAs: oldPhone });
+    await newPhone.backup.resumeBackup();
+    await newPhone.backup.dismissRestoreOffer();
+    await createPoint(oldPhone);
+    await addRecord(oldPhone);
+    const pointId = await createPoint(oldPhone);
+
+    await newPhone.backup.resumeBackup();
+
+    expect(newPhone.getStatus().restoreOffer).toMatchObject({
+      id: pointId,
+      header: { profileCount: 1, documentCount: 1 },
+    });
+  });
+
+  it('makes no offer when the listing fails', async () => {
+    const { oldPhone } = await createOldPhone();
+    const newPhone = await createBackupPhone({ sameAccountAs: oldPhone, cloudMode: 'signedOut' });
+
+    await newPhone.backup.resumeBackup();
+
+    expect(newPhone.getStatus().restoreOffer).toBeNull();
+  });
+
+  it('makes the offer without details when the manifest cannot be downloaded', async () => {
+    const { oldPhone, pointId } = await createOldPhone();
+    const newPhone = await createBackupPhone({ sameAccountAs: oldPhone });
+    jest.spyOn(newPhone.services.cloudDrive, 'get').mockRejectedValue(new Error('offline'));
+
+    await newPhone.backup.resumeBackup();
+
+    expect(newPhone.getStatus().restoreOffer).toMatchObject({ id: pointId, header: null });
+  });
+
+  it('remembers a declined offer after a relaunch, and still lists the points', async () => {
+    const { oldPhone, pointId } = await createOldPhone();
+    const newPhone = await createBackupPhone({ sameAccountAs: oldPhone });
+    await newPhone.backup.resumeBackup();
+    await newPhone.backup.dismissRestoreOffer();
+    const relaunchedPhone = await launchApp(newPhone);
+
+    await relaunchedPhone.backup.loadRestorePoints();
+
+    expect(relaunchedPhone.getStatus()).toMatchObject({
+      restoreOffer: null,
+      restorePoints: [{ id: pointId, state: 'available' }],
+    });
+  });
+
+  it('ends the offer after a restore', async () => {
+    const { oldPhone, pointId } = await createOldPhone();
+
+    const newPhone = await restoreOnNewPhone(oldPhone, pointId);
+
+    expect(newPhone.getStatus().restoreOffer).toBeNull();
+  });
+});

@@ -1,0 +1,19 @@
+import type { BackupContext } from '../BackupContext';
+import type { OpenedPoint } from './openPoint';
+import { reportProgressOrCancel, type RestoreOptions } from './RestoreOptions';
+import { stageDocuments } from './stageDocuments';
+
+/** Brings back the items with their files, revisions and missing parents. Nothing else changes. */
+export async function recoverDeletedItems(
+  context: BackupContext,
+  point: OpenedPoint,
+  itemIds: readonly string[],
+  options: RestoreOptions,
+): Promise<void> {
+  const { restores } = context.vault;
+  const { documents } = await restores.planRecovery(point.rows, itemIds);
+  const skippedSha256s = await stageDocuments(context, point, documents, options);
+
+  reportProgressOrCancel(options, { step: 'writingRows', completedCount: 0, totalCount: 0 });
+  await restores.recoverItems(point.rows, itemIds, skippedSha256s);
+}

@@ -1,0 +1,24 @@
+import type { SqlStatement } from '@hearthfile/device';
+import { uniq } from 'es-toolkit';
+
+import type { Connection } from '../database/Database';
+
+const SHARD_PREFIX_LENGTH = 2;
+
+const MARK_SHARD_CHANGED = `
+  INSERT INTO shards (prefix, changeCount) VALUES (?, 1)
+  ON CONFLICT (prefix) DO UPDATE SET changeCount = changeCount + 1, sha256 = NULL`;
+
+/** Execute these in the transaction that writes or removes the rows with `ids`. */
+export function buildChangeStatements(ids: readonly string[]): SqlStatement[] {
+  const prefixes = uniq(ids.map((id) => id.slice(0, SHARD_PREFIX_LENGTH)));
+  return prefixes.map((prefix) => ({ sql: MARK_SHARD_CHANGED, parameters: [prefix] }));
+}
+
+/** Whether any row changed after the snapshot of the newest restore point. */
+export async function hasPendingChanges(connection: Connection): Promise<boolean> {
+  const rows = await connection.execute({
+    sql: 'SELECT 1 FROM shards WHERE changeCount > 0 LIMIT 1',
+  });
+  return rows.length > 0;
+}

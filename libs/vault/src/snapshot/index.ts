@@ -1,0 +1,13 @@
+export type { BackupFile, LocalPoint, PointHeader, SavedShard } from './backupPointRepository';
+export type { BackupFailure, BackupState } from './backupStateRepository';
+export { buildItemTree, findParent, type VaultItem } from './itemTree';
+export { expandSelection } from './planRecovery';
+export type { RecoverableItem } from './recoverableItems';
+export type { ContentDigest, ShardDigest, Snapshot, VaultCounts } from './snapshotRepository';
+export {
+  mergeShards,
+  omitDocuments,
+  parseShard,
+  SNAPSHOT_SCHEMA_VERSION,
+  type SnapshotRows,
+} from './snapshotRows';

@@ -1,0 +1,44 @@
+import { BackupService, type BackupStatus, type HiddenCategoriesSetting } from '@hearthfile/backup';
+import type { CategoryCode } from '@hearthfile/domain';
+import { openVault, type Vault } from '@hearthfile/vault';
+
+import { createTestPhone, type TestPhone, type TestPhoneOptions } from '../createTestPhone';
+
+/** A phone with an open vault and a backup service whose schedule is not started. */
+export interface BackupPhone extends TestPhone {
+  vault: Vault;
+  backup: BackupService;
+  settings: HiddenCategoriesSetting;
+  getStatus(): BackupStatus;
+}
+
+function createHiddenCategoriesSetting(): HiddenCategoriesSetting {
+  let hiddenCategories: CategoryCode[] = [];
+  const listeners = new Set<() => void>();
+  return {
+    getHiddenCategories: () => hiddenCategories,
+    async setHiddenCategories(categories) {
+      hiddenCategories = categories;
+      listeners.forEach((listener) => listener());
+    },
+    subscribeToChanges(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/** Opens the vault anew, as after a kill: only what was stored survives. */
+export async function launchApp<Phone extends TestPhone & Pick<BackupPhone, 'settings'>>(
+  phone: Phone,
+): Promise<Phone & BackupPhone> {
+  const vault = await openVault(phone.services);
+  // No test cuts the power, and waiting for the disk would dominate the run time.
+  await phone.services.sqlDatabase.execute({ sql: 'PRAGMA synchronous = OFF' });
+  const backup = new BackupService(phone.services, vault, phone.settings);
+  return { ...phone, vault, backup, getStatus: () => backup.statusStore.getState() };
+}
+
+export function createBackupPhone(options?: TestPhoneOptions): Promise<BackupPhone> {
+  return launchApp({ ...createTestPhone(options), settings: createHiddenCategoriesSetting() });
+}

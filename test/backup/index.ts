@@ -1,0 +1,7 @@
+export * from './createBackupPhone';
+export * from './createFamilyPhone';
+export * from './driveFiles';
+export * from './injectFault';
+export * from './points';
+export * from './readVaultContents';
+export * from './saveCheckpoint';
