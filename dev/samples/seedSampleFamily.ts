@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import type { DeviceServices } from '@hearthfile/device';
 import { DEFAULT_REMINDER_DAYS, type DocumentDraft } from '@hearthfile/domain';
 import { openVault, type Vault } from '@hearthfile/vault';
 import { upperFirst } from 'es-toolkit';
@@ -66,8 +67,11 @@ async function seedProfile(vault: Vault, profile: SampleProfile): Promise<void> 
 }
 
 /** Call it on a fresh install, before the app starts. */
-export async function seedSampleFamily(services: Parameters<typeof openVault>[0]): Promise<void> {
+export async function seedSampleFamily(
+  services: Omit<DeviceServices, 'filePicker' | 'htmlToPdfConverter'>,
+): Promise<void> {
   const vault = await openVault(services);
   for (const profile of SAMPLE_FAMILY) await seedProfile(vault, profile);
   await vault.close();
+  await services.settingsStore.setItem('settings', JSON.stringify({ isFirstRunComplete: true }));
 }
