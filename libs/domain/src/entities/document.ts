@@ -35,3 +35,7 @@ export type Attachment = VaultDocument | DocumentDraft;
 export function isDraft(attachment: Attachment): attachment is DocumentDraft {
   return 'bytes' in attachment;
 }
+
+export function isPasswordProtected({ pageCount }: Pick<VaultDocument, 'pageCount'>): boolean {
+  return pageCount === null;
+}

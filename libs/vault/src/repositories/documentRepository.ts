@@ -1,8 +1,9 @@
-import type {
-  DocumentDraft,
-  FieldValues,
-  HistoryEventKind,
-  VaultDocument,
+import {
+  type DocumentDraft,
+  type FieldValues,
+  type HistoryEventKind,
+  isPasswordProtected,
+  type VaultDocument,
 } from '@hearthfile/domain';
 import pLimit from 'p-limit';
 
@@ -129,8 +130,7 @@ export function createDocumentRepository({
     readOriginal,
 
     async readThumbnail(content) {
-      const isPasswordProtected = content.pageCount === null;
-      if (isPasswordProtected) return null;
+      if (isPasswordProtected(content)) return null;
       const storedThumbnail = await fileStore.thumbnails.readFileIfIntact(content.sha256);
       return storedThumbnail ?? runRenderTask(createThumbnail, content);
     },

@@ -5,6 +5,7 @@ import {
   type VaultDocument,
 } from '@hearthfile/domain';
 
+import type { Connection } from '../database/Database';
 import { requireLiveRow, selectRows, selectRowsByIds } from '../database/selectRows';
 import { writeRows } from '../database/writeRows';
 import { planAttachments } from './planAttachments';
@@ -24,13 +25,32 @@ export interface ProfileInput extends Pick<Profile, 'kind' | 'name' | 'birthDate
 export interface ProfileRepository {
   /** In the order of their creation. */
   listProfiles(): Promise<ProfileSummary[]>;
+  /** Resolves null for a deleted profile. */
+  getProfile(profileId: string): Promise<ProfileSummary | null>;
   saveProfile(input: ProfileInput): Promise<Profile>;
 }
 
 const SELECT_PROFILES = `
   SELECT *,
     (SELECT count(*) FROM records WHERE profileId = profiles.id AND deletedAt IS NULL) AS recordCount
-  FROM profiles WHERE deletedAt IS NULL ORDER BY createdAt, rowid`;
+  FROM profiles WHERE deletedAt IS NULL AND (?1 IS NULL OR id = ?1)
+  ORDER BY createdAt, rowid`;
+
+/** Selects every profile when `profileId` is null. */
+async function selectProfiles(
+  connection: Connection,
+  profileId: string | null,
+): Promise<ProfileSummary[]> {
+  const profiles = await selectRows<Omit<ProfileSummary, 'photo'>>(connection, SELECT_PROFILES, [
+    profileId,
+  ]);
+  const photoIds = profiles.flatMap((profile) => profile.photoId ?? []);
+  const photos = await selectRowsByIds(connection, 'documents', photoIds);
+  return profiles.map((profile) => ({
+    ...profile,
+    photo: photos.find((photo) => photo.id === profile.photoId) ?? null,
+  }));
+}
 
 export function createProfileRepository({
   services: { crypto },
@@ -39,18 +59,14 @@ export function createProfileRepository({
 }: VaultContext): ProfileRepository {
   return {
     listProfiles() {
-      return database.runRead(async (connection) => {
-        const profiles = await selectRows<Omit<ProfileSummary, 'photo'>>(
-          connection,
-          SELECT_PROFILES,
-        );
-        const photoIds = profiles.flatMap((profile) => profile.photoId ?? []);
-        const photos = await selectRowsByIds(connection, 'documents', photoIds);
-        return profiles.map((profile) => ({
-          ...profile,
-          photo: photos.find((photo) => photo.id === profile.photoId) ?? null,
-        }));
-      });
+      return database.runRead((connection) => selectProfiles(connection, null));
+    },
+
+    async getProfile(profileId) {
+      const [profile] = await database.runRead((connection) =>
+        selectProfiles(connection, profileId),
+      );
+      return profile ?? null;
     },
 
     saveProfile({ photo, ...input }) {

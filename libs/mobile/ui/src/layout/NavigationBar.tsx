@@ -9,7 +9,7 @@ import { Touchable } from '../controls/Touchable';
 import { createStyles } from '../theme/createStyles';
 
 interface NavigationBarProps {
-  /** Its label is the name of the previous screen. */
+  /** Its label is the name of the previous screen, or empty when that has none. */
   backAction?: Action;
   /** The buttons at the end of the bar. */
   children: ReactNode;
@@ -21,7 +21,7 @@ export function NavigationBar({ backAction, children }: NavigationBarProps): Rea
     <View style={styles.bar}>
       {backAction && (
         <Touchable
-          aria-label={`Back to ${backAction.label}`}
+          aria-label={backAction.label ? `Back to ${backAction.label}` : 'Back'}
           onPress={backAction.onPress}
           style={styles.backButton}
         >
@@ -31,7 +31,7 @@ export function NavigationBar({ backAction, children }: NavigationBarProps): Rea
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.backLabel}
           >
-            {backAction.label}
+            {backAction.label || 'Back'}
           </Text>
         </Touchable>
       )}

@@ -1,18 +1,26 @@
+import { range } from 'es-toolkit';
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/createStyles';
+import { useIsLargeText } from '../theme/useIsLargeText';
 
-export const GRID_COLUMN_COUNT = 2;
+export function useGridColumnCount(): number {
+  return useIsLargeText() ? 1 : 2;
+}
 
-/** One or two tiles of equal width. A single tile keeps to its column. */
+/** Tiles of equal width. The tiles of a row that is not full keep to their columns. */
 export function GridRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const [firstTile, secondTile] = Children.toArray(children);
+  const columnCount = useGridColumnCount();
+  const tiles = Children.toArray(children);
   return (
     <View style={styles.row}>
-      <View style={styles.cell}>{firstTile}</View>
-      <View style={styles.cell}>{secondTile}</View>
+      {range(columnCount).map((columnIndex) => (
+        <View key={columnIndex} style={styles.cell}>
+          {tiles[columnIndex]}
+        </View>
+      ))}
     </View>
   );
 }

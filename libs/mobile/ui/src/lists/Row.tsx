@@ -18,6 +18,7 @@ export interface RowProps extends Pick<
   /** Text, or nested text spans. */
   title: ReactNode;
   subtitle?: ReactNode;
+  maxSubtitleLineCount?: number;
   titleColor?: ColorRole;
   /** A plain icon in the title's color. */
   icon?: LucideIcon;
@@ -40,6 +41,7 @@ export interface RowProps extends Pick<
 export function Row({
   title,
   subtitle,
+  maxSubtitleLineCount,
   titleColor = 'text',
   icon,
   leading,
@@ -66,7 +68,7 @@ export function Row({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" numberOfLines={maxSubtitleLineCount}>
               {subtitle}
             </Text>
           ) : null}

@@ -1,6 +1,6 @@
 import { durationsMs } from '@hearthfile/design-tokens';
-import { type ReactNode, useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   FadeIn,
@@ -14,10 +14,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Text } from '../content/Text';
-import { useAnnouncement } from '../content/useAnnouncement';
 import { createStyles } from '../theme/createStyles';
 import { SheetPortal } from './SheetHost';
-import { useSystemBack } from './useSystemBack';
+import { useDialogProps } from './useDialogProps';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -40,9 +39,7 @@ export function Sheet(props: SheetProps): ReactNode {
 function SheetPanel({ title, message, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useEffect(() => Keyboard.dismiss(), []);
-  useAnnouncement(title);
-  useSystemBack(onClose);
+  const dialogProps = useDialogProps(title, onClose);
 
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
@@ -60,14 +57,7 @@ function SheetPanel({ title, message, onClose, children }: SheetProps): ReactNod
       exiting={FadeOut.duration(durationsMs.fast)}
       style={styles.scrim}
     >
-      <KeyboardAvoidingView
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        behavior="padding"
-        onAccessibilityEscape={onClose}
-        style={styles.container}
-      >
+      <KeyboardAvoidingView {...dialogProps} behavior="padding" style={styles.container}>
         <Pressable
           role="button"
           aria-label="Close"

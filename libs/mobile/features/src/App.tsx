@@ -1,0 +1,47 @@
+import type { DeviceServices } from '@hearthfile/device';
+import { type NativeViews, NativeViewsContext, SheetHost, ToastHost } from '@hearthfile/ui';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppRuntimeProvider } from './app/AppRuntime';
+import { AppThemeProvider } from './app/AppThemeProvider';
+import { VaultProvider } from './app/VaultProvider';
+import { LockGate } from './lock/LockGate';
+import { RootNavigator } from './navigation/RootNavigator';
+
+interface AppProps {
+  services: DeviceServices;
+  views: NativeViews;
+}
+
+export function App({ services, views }: AppProps): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <NativeViewsContext value={views}>
+          <AppRuntimeProvider services={services}>
+            <AppThemeProvider>
+              <LockGate>
+                <UnlockedApp />
+              </LockGate>
+            </AppThemeProvider>
+          </AppRuntimeProvider>
+        </NativeViewsContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Mounted by the first unlock, and only covered by later locks. */
+function UnlockedApp(): ReactNode {
+  return (
+    <ToastHost>
+      <VaultProvider>
+        <SheetHost>
+          <RootNavigator />
+        </SheetHost>
+      </VaultProvider>
+    </ToastHost>
+  );
+}

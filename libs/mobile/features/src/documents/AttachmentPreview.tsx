@@ -1,0 +1,36 @@
+import type { Attachment } from '@hearthfile/domain';
+import { EditorBar, FullScreenOverlay, Screen, TextButton } from '@hearthfile/ui';
+import type { ReactNode } from 'react';
+
+import { OriginalView } from './OriginalView';
+
+interface AttachmentPreviewProps {
+  attachment: Attachment;
+  onRemove?: () => void;
+  onClose: () => void;
+}
+
+/** Enlarges an attachment above an editor, which stays as it is. */
+export function AttachmentPreview({
+  attachment,
+  onRemove,
+  onClose,
+}: AttachmentPreviewProps): ReactNode {
+  function removeAttachment(): void {
+    onClose();
+    onRemove?.();
+  }
+
+  const header = (
+    <EditorBar title={attachment.fileName} cancelAction={{ label: 'Close', onPress: onClose }}>
+      {onRemove && <TextButton label="Remove" color="danger" onPress={removeAttachment} />}
+    </EditorBar>
+  );
+  return (
+    <FullScreenOverlay title={attachment.fileName} onClose={onClose}>
+      <Screen header={header}>
+        <OriginalView content={attachment} label={attachment.fileName} />
+      </Screen>
+    </FullScreenOverlay>
+  );
+}

@@ -1,0 +1,30 @@
+import {
+  formatCount,
+  formatDate,
+  formatMonthDay,
+  getRecordType,
+  HISTORY_EVENT_LABELS,
+  type IsoDate,
+  toIsoDate,
+} from '@hearthfile/domain';
+import type { DocumentSummary } from '@hearthfile/vault';
+
+/** What the document is attached to, which says more than a camera's file name. */
+export function getDocumentTitle({ typeCode, eventKind, fileName }: DocumentSummary): string {
+  if (typeCode) return getRecordType(typeCode).label;
+  return eventKind && eventKind !== 'other' ? HISTORY_EVENT_LABELS[eventKind].label : fileName;
+}
+
+/** "PDF, 4 pages", or the day on which a photo was added. */
+export function describeDocument(
+  { mime, pageCount, createdAt }: Pick<DocumentSummary, 'mime' | 'pageCount' | 'createdAt'>,
+  today: IsoDate,
+): string {
+  if (mime === 'application/pdf')
+    return `PDF, ${pageCount ? formatCount(pageCount, 'page') : 'needs a password'}`;
+
+  const date = toIsoDate(new Date(createdAt));
+  if (date === today) return 'Today';
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return isThisYear ? formatMonthDay(date) : formatDate(date);
+}

@@ -1,0 +1,51 @@
+import { useTheme } from '@hearthfile/ui';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useMemo } from 'react';
+
+import { useSetting } from '../app/AppRuntime';
+import { DocumentViewerScreen } from '../documents/DocumentViewerScreen';
+import { FirstRunScreen } from '../onboarding/FirstRunScreen';
+import { ProfileEditorScreen } from '../profiles/ProfileEditorScreen';
+import { EditRecordScreen } from '../records/editor/EditRecordScreen';
+import { NewRecordScreen } from '../records/editor/NewRecordScreen';
+import { RecordTypePickerScreen } from '../records/RecordTypePickerScreen';
+import { ScanFlowScreen } from '../scan/ScanFlowScreen';
+import { type RootParamList, STACK_OPTIONS } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+function useNavigationTheme(): Theme {
+  const { colors, colorScheme } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, colorScheme],
+  );
+}
+
+/** Editors are stack cards, never native modals: a modal would be drawn above the lock gate. */
+export function RootNavigator(): ReactNode {
+  const [isFirstRunComplete] = useSetting('isFirstRunComplete');
+  return (
+    <NavigationContainer theme={useNavigationTheme()}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {isFirstRunComplete ? (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        ) : (
+          <Stack.Screen name="FirstRun" component={FirstRunScreen} />
+        )}
+        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+        <Stack.Screen name="RecordTypePicker" component={RecordTypePickerScreen} />
+        <Stack.Screen name="NewRecord" component={NewRecordScreen} />
+        <Stack.Screen name="EditRecord" component={EditRecordScreen} />
+        <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+        <Stack.Screen name="ScanFlow" component={ScanFlowScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,52 @@
+import type { PickedFile } from '@hearthfile/device';
+import type { CategoryCode } from '@hearthfile/domain';
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export const TAB_NAMES = ['HomeTab', 'ScanTab', 'SettingsTab'] as const;
+
+export type TabName = (typeof TAB_NAMES)[number];
+
+/** Pages keep the tab bar. Every tab has its own stack of them. */
+export type PageParamList = {
+  TabRoot: undefined;
+  Profile: { profileId: string };
+  Category: { profileId: string; category: CategoryCode };
+  Record: { recordId: string };
+  ChangeHistory: { recordId: string };
+  DocumentVault: undefined;
+  HiddenSections: undefined;
+  DataProtection: undefined;
+};
+
+export type TabParamList = Record<TabName, NavigatorScreenParams<PageParamList> | undefined>;
+
+/** Root screens cover the tab bar. */
+export type RootParamList = {
+  FirstRun: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ProfileEditor: { profileId?: string };
+  RecordTypePicker: { profileId: string; category?: CategoryCode };
+  NewRecord: { profileId: string; typeCode: string };
+  EditRecord: { recordId: string };
+  DocumentViewer: { documentId: string };
+  ScanFlow: { pickedFiles: PickedFile[] };
+};
+
+type AppParamList = RootParamList & TabParamList & PageParamList;
+
+export type ScreenProps<Name extends keyof AppParamList> = NativeStackScreenProps<
+  AppParamList,
+  Name
+>;
+
+/** A page can navigate to any route. A root screen reaches a page through `useOpenPage`. */
+export function useAppNavigation(): NativeStackNavigationProp<AppParamList> {
+  return useNavigation();
+}
+
+/** Screens draw their own header. The empty title keeps a route's name out of the back button. */
+export const STACK_OPTIONS = { headerShown: false, title: '' };

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import type { ScreenProps } from '../../navigation/routes';
+import { FallbackTaskScreen } from '../../shared/TaskScreen';
+import { useRecord } from '../useRecord';
+import { StoredRecordForm } from './StoredRecordForm';
+
+export function EditRecordScreen({ route }: ScreenProps<'EditRecord'>): ReactNode {
+  const query = useRecord(route.params.recordId);
+  if (!query.data) return <FallbackTaskScreen title="Edit record" query={query} />;
+
+  return <StoredRecordForm record={{ ...query.data.record, attachments: query.data.documents }} />;
+}

@@ -1,0 +1,40 @@
+import {
+  describeExpiry,
+  getRecordStatus,
+  getRecordType,
+  getReminderUrgency,
+  type IsoDate,
+  type VaultRecord,
+} from '@hearthfile/domain';
+import type { Tone } from '@hearthfile/ui';
+
+import { URGENCY_TONES } from './urgencyTones';
+
+interface RecordBadge {
+  tone: Tone;
+  label: string;
+  /** For a list row. Null when the badge is not worth the room there. */
+  shortLabel: string | null;
+}
+
+const SHORT_URGENCY_LABELS = { overdue: 'Overdue', dueNow: 'Due', upcoming: null };
+
+/** A stopped record has no due date; otherwise a due date outranks the status. */
+export function getRecordBadge(record: VaultRecord, today: IsoDate): RecordBadge | null {
+  const { expiresOn, reminderDays, typeCode } = record;
+  const status = getRecordStatus(record, today);
+  const statusBadge = status && {
+    tone: status.tone,
+    label: status.label,
+    shortLabel: status.label,
+  };
+  if (!expiresOn || status?.isInactive) return statusBadge;
+
+  const urgency = getReminderUrgency({ expiresOn, reminderDays }, today);
+  if (statusBadge && urgency === 'upcoming') return statusBadge;
+  return {
+    tone: URGENCY_TONES[urgency],
+    label: describeExpiry(getRecordType(typeCode), expiresOn, today),
+    shortLabel: SHORT_URGENCY_LABELS[urgency],
+  };
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { RecordTypeList } from '../../records/RecordTypeList';
+import { TaskScreen } from '../../shared/TaskScreen';
+import type { ScanStepProps } from '../scanRoutes';
+import { useScanSession } from '../ScanSession';
+
+export function TypeChoiceStep({ navigation }: ScanStepProps<'TypeChoice'>): ReactNode {
+  const { chooseType } = useScanSession();
+  return (
+    <TaskScreen title="What is it?" cancelLabel="Back">
+      <RecordTypeList
+        kind={null}
+        onSelect={(typeCode) => {
+          chooseType(typeCode);
+          navigation.goBack();
+        }}
+      />
+    </TaskScreen>
+  );
+}

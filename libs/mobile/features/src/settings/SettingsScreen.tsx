@@ -1,0 +1,75 @@
+import type { Settings } from '@hearthfile/domain';
+import {
+  Card,
+  Icon,
+  type Option,
+  Row,
+  ScreenScrollView,
+  ScreenTitle,
+  Section,
+  SegmentedControl,
+  useTheme,
+} from '@hearthfile/ui';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+
+import { useSetting } from '../app/AppRuntime';
+import { useLockMethod } from '../lock/useLockMethod';
+import { useAppNavigation } from '../navigation/routes';
+import { Page } from '../shared/Page';
+import { AutoLockRow } from './AutoLockRow';
+
+const COLOR_SCHEME_OPTIONS: Option<Settings['colorScheme']>[] = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+];
+
+export function SettingsScreen(): ReactNode {
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  const lockMethod = useLockMethod();
+  const [hiddenCategories] = useSetting('hiddenCategories');
+  const [colorScheme, setColorScheme] = useSetting('colorScheme');
+
+  return (
+    <Page name="Settings">
+      <ScreenScrollView>
+        <ScreenTitle variant="display" title="Settings" />
+        <Section title="Security">
+          <Card>
+            <Row
+              leading={<Icon icon={lockMethod.icon} color={colors.security} />}
+              title={lockMethod.status}
+            />
+            <AutoLockRow />
+          </Card>
+        </Section>
+        <Section title="Records">
+          <Card>
+            <Row
+              icon={EyeOff}
+              title="Hidden sections"
+              value={String(hiddenCategories.length || 'None')}
+              onPress={() => navigation.navigate('HiddenSections')}
+            />
+            <Row
+              icon={ShieldCheck}
+              title="How your data is protected"
+              onPress={() => navigation.navigate('DataProtection')}
+            />
+          </Card>
+        </Section>
+        <Section title="Appearance">
+          <SegmentedControl
+            label="Appearance"
+            options={COLOR_SCHEME_OPTIONS}
+            value={colorScheme}
+            onChange={setColorScheme}
+          />
+        </Section>
+      </ScreenScrollView>
+    </Page>
+  );
+}
