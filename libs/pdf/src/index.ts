@@ -1,4 +1,5 @@
 export type { PdfFile } from './assembly/finishJob';
+export { buildTimelinePrintout } from './content/buildTimelinePrintout';
 export { buildEmergencySummary } from './content/care/buildEmergencySummary';
 export {
   buildGuide,

@@ -1,4 +1,3 @@
-import type { PDFPage } from '@cantoo/pdf-lib';
 import { isDeviceError, type ResizeOptions } from '@hearthfile/device';
 import type { VaultDocument } from '@hearthfile/domain';
 import type { Vault } from '@hearthfile/vault';
@@ -11,10 +10,9 @@ import {
   renderImage,
   renderOmissionNote,
 } from '../html/renderAttachment';
-import { parsePdf } from './convertHtml';
+import { copyAttachedPages } from './copyAttachedPages';
 import { embedImage } from './embedImage';
 import type { Appendix } from './finishJob';
-import { fitPageToPaper } from './fitPageToPaper';
 import type { PdfJob } from './PdfJob';
 
 /** About 220 dpi at the largest size at which an image is printed. */
@@ -28,7 +26,7 @@ const DAMAGE_ERROR_CODES = ['notFound', 'decryptionFailed', 'unsupportedFile'] a
 
 const OMISSION_REASONS = {
   passwordProtected: 'needs a password',
-  damaged: 'is damaged',
+  damaged: 'is damaged or can’t be read',
   tooLarge: 'would take this PDF over 100 MB',
 };
 
@@ -90,24 +88,12 @@ export class AttachmentLoader {
       return this.omitDocument(document, 'tooLarge');
 
     const bytes = await this.vault.documents.readOriginal(document).catch(ignoreDamageError);
-    const pages = bytes && (await this.copyPages(bytes));
+    const pages = bytes && (await copyAttachedPages(this.job, bytes));
     if (!pages) return this.omitDocument(document, 'damaged');
 
     this.appendedByteCount += sizeBytes;
     this.appendicesBySha256.set(sha256, { label: `Attached to ${ownerTitle}: ${fileName}`, pages });
     return renderAppendedNote(fileName, pages.length);
-  }
-
-  /** Resolves null for a malformed PDF, for which pdf-lib has no common error type. */
-  private async copyPages(bytes: Uint8Array): Promise<PDFPage[] | null> {
-    try {
-      const source = await parsePdf(bytes);
-      const pages = await this.job.output.copyPages(source, source.getPageIndices());
-      for (const page of pages) fitPageToPaper(page, this.job.layout);
-      return pages;
-    } catch {
-      return null;
-    }
   }
 
   private omitDocument(

@@ -1,6 +1,8 @@
 import {
   clip,
   endPath,
+  PDFAnnotation,
+  PDFDict,
   PDFName,
   type PDFPage,
   popGraphicsState,
@@ -12,7 +14,7 @@ import type { PageLayout } from '@hearthfile/device';
 import {
   type Box,
   getCenter,
-  getVisibleBox,
+  intersectBoxes,
   movePoint,
   rotateSize,
   swapDimensions,
@@ -35,12 +37,27 @@ function clipContent(page: PDFPage, { x, y, width, height }: Box): void {
   page.node.wrapContentStreams(context.register(start), context.register(end));
 }
 
+function clipAnnotations(page: PDFPage, visibleBox: Box): void {
+  const { context } = page.doc;
+  const visibleAnnotations = page.node
+    .normalizedEntries()
+    .Annots.asArray()
+    .filter((entry) => {
+      const dictionary = context.lookup(entry);
+      return (
+        dictionary instanceof PDFDict &&
+        intersectBoxes(PDFAnnotation.fromDict(dictionary).getRectangle(), visibleBox) !== null
+      );
+    });
+  page.node.set(PDFName.Annots, context.obj(visibleAnnotations));
+}
+
 /**
  * Centers a page of an attached PDF on the paper, above the footer, and keeps its orientation.
  * The page is scaled rather than redrawn, which preserves annotations such as filled form fields.
  */
 export function fitPageToPaper(page: PDFPage, layout: PageLayout): void {
-  const visibleBox = getVisibleBox(page);
+  const visibleBox = intersectBoxes(page.getCropBox(), page.getMediaBox()) ?? page.getMediaBox();
   const displayedSize = rotateSize(page, visibleBox);
   const paperSize = displayedSize.width > displayedSize.height ? swapDimensions(layout) : layout;
   const footerHeight = layout.margins.bottom;
@@ -51,6 +68,7 @@ export function fitPageToPaper(page: PDFPage, layout: PageLayout): void {
   );
 
   clipContent(page, visibleBox);
+  clipAnnotations(page, visibleBox);
   page.scaleContent(scale, scale);
   page.scaleAnnotations(scale, scale);
   // Starts a new content stream, so that the footer is neither scaled nor clipped.

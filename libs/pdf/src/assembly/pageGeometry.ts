@@ -47,14 +47,12 @@ function normalizeBox({ x, y, width, height }: Box): Box {
   };
 }
 
-/** The intersection of the crop box and the media box, which is what a viewer displays. */
-export function getVisibleBox(page: PDFPage): Box {
-  const boxes = [page.getCropBox(), page.getMediaBox()].map(normalizeBox);
+/** Null when the boxes are disjoint. */
+export function intersectBoxes(first: Box, second: Box): Box | null {
+  const boxes = [first, second].map(normalizeBox);
   const left = Math.max(...boxes.map(({ x }) => x));
   const bottom = Math.max(...boxes.map(({ y }) => y));
   const width = Math.min(...boxes.map((box) => box.x + box.width)) - left;
   const height = Math.min(...boxes.map((box) => box.y + box.height)) - bottom;
-  if (width <= 0 || height <= 0)
-    throw new RangeError(`visible box of ${width} x ${height} points is empty`);
-  return { x: left, y: bottom, width, height };
+  return width < 0 || height < 0 ? null : { x: left, y: bottom, width, height };
 }

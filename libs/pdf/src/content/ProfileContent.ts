@@ -1,10 +1,10 @@
-import type { HistoryEvent, IsoDate, VaultDocument, VaultRecord } from '@hearthfile/domain';
-import type { ProfileSummary, Vault } from '@hearthfile/vault';
+import type { IsoDate, VaultDocument } from '@hearthfile/domain';
+import type { HistoryEventSummary, ProfileSummary, RecordSummary, Vault } from '@hearthfile/vault';
 
 export interface ProfileContent {
   profile: ProfileSummary;
-  records: VaultRecord[];
-  events: HistoryEvent[];
+  records: RecordSummary[];
+  events: HistoryEventSummary[];
   documents: VaultDocument[];
 }
 

@@ -20,10 +20,9 @@ export function buildRow(record: VaultRecord, layout: TableLayout, options: Form
   function formatPart(part: CellPart): string | undefined {
     if (typeof part !== 'string') return part.text;
     const detail = detailsByKey[part];
-    // Without a column label, "Yes" and "No" have no meaning.
-    if (!layout.columns.labels && detail?.text === 'Yes') return detail.label;
-    if (!layout.columns.labels && detail?.text === 'No') return `${detail.label}: No`;
-    return detail?.text;
+    // "Has a key" is meaningful without a column label, whereas "Yes" is not.
+    const isFlag = !layout.columns.labels && record.values[part] === 'yes';
+    return isFlag ? detail?.label : detail?.text;
   }
 
   const phoneField = recordType.fields.find(

@@ -16,6 +16,9 @@ export function findLastUpdated(
   return sortBy(filterByType(records, typeCodes), ['updatedAt']).at(-1);
 }
 
-export function omitFields(record: VaultRecord, keys: readonly string[]): VaultRecord {
+export function omitFields<Entity extends VaultRecord>(
+  record: Entity,
+  keys: readonly string[],
+): Entity {
   return { ...record, values: omit(record.values, keys) };
 }

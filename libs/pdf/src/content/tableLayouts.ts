@@ -4,7 +4,7 @@ import type { Columns } from './Printout';
 export type CellPart = string | { text: string };
 
 /** Assigns fields to columns. Any other field is printed under the cells, with its label. */
-export interface RowLayout {
+interface RowLayout {
   titleKeys: readonly string[];
   cells: readonly (readonly CellPart[])[];
 }
@@ -33,23 +33,22 @@ export const CURRENT_MEDICATION_TABLE: TableLayout = {
     },
     rescueMedication: {
       titleKeys: ['medicationName'],
-      cells: [['dose'], [{ text: 'In an emergency' }], ['indication']],
+      cells: [['dose'], [{ text: 'In an emergency' }, 'indication']],
     },
   },
 };
 
-/** Has no Dose or When column, which a reader could take for an instruction. */
+const STOPPED_MEDICATION_CELLS = [[{ text: 'No longer taken' }], ['startDate'], ['endDate']];
+
+/** Each row repeats the status, because a page break can separate it from its heading. */
 export const STOPPED_MEDICATION_TABLE: TableLayout = {
   columns: {
-    labels: ['Medication', 'Started', 'Stopped', 'For'],
+    labels: ['Medication', 'Status', 'Started', 'Stopped'],
     widthPercentages: [30, 20, 28, 22],
   },
   rowLayouts: {
-    medication: {
-      titleKeys: ['medicationName', 'strength'],
-      cells: [['startDate'], ['endDate'], ['indication']],
-    },
-    supplement: { titleKeys: ['productName'], cells: [['startDate'], ['endDate'], ['indication']] },
+    medication: { titleKeys: ['medicationName', 'strength'], cells: STOPPED_MEDICATION_CELLS },
+    supplement: { titleKeys: ['productName'], cells: STOPPED_MEDICATION_CELLS },
   },
 };
 

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 
 import type {
   AttachmentBlock,
@@ -12,6 +12,9 @@ import type {
 } from '../content/Printout';
 import { type Markup, markup } from './markup';
 import { renderIcon } from './renderIcon';
+
+/** A table with at most this many rows and details is kept on one page. */
+const MAX_UNBREAKABLE_ITEM_COUNT = 12;
 
 function renderUnbreakable(content: Markup): Markup {
   return markup`<div class="unbreakable">${content}</div>`;
@@ -57,7 +60,7 @@ function renderRow({ title, cells, details }: Row, { widthPercentages }: Columns
 function renderTable({ categoryLabel, heading, note, columns, rows }: TableBlock): Markup {
   const [firstRow, ...otherRows] = rows.map((row) => renderRow(row, columns));
   const labels = columns.labels && renderCells(columns.labels, columns.widthPercentages);
-  return markup`
+  const table = markup`
     <div class="unbreakable">
       ${categoryLabel && markup`<h2>${categoryLabel}</h2>`}
       ${heading && renderHeading(heading)}
@@ -66,6 +69,9 @@ function renderTable({ categoryLabel, heading, note, columns, rows }: TableBlock
       ${firstRow}
     </div>
     ${otherRows.map(renderUnbreakable)}`;
+
+  const itemCount = sumBy(rows, ({ details }) => 1 + details.length);
+  return itemCount <= MAX_UNBREAKABLE_ITEM_COUNT ? renderUnbreakable(table) : table;
 }
 
 function renderAlertRow({ title, cells, details }: Row): Markup {

@@ -61,7 +61,7 @@ export function renderStyles({ isCompact }: { isCompact: boolean }): Markup {
     .column-labels { padding: ${space.xs} 0; border-bottom: 0.75pt solid ${colors.text}; }
     .row { padding: calc(${space.xs} * 1.25) 0; border-bottom: 0.75pt solid ${colors.border}; }
     .row-title { ${semibold} }
-    .details { ${type.secondary} display: flex; flex-wrap: wrap; gap: 1pt ${spacing.md}pt; padding-top: 1pt; }
+    .details { ${isCompact && type.secondary} display: flex; flex-wrap: wrap; gap: 1pt ${spacing.md}pt; padding-top: 1pt; }
     .detail { display: flex; gap: 0.3em; }
     .detail .muted { flex: none; }
 

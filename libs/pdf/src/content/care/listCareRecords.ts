@@ -5,6 +5,8 @@ import { filterByType, omitFields } from '../selectRecords';
 
 /** Fields that a caregiver does not act on. An export still prints them. */
 const ADMINISTRATIVE_KEYS = ['allergenType', 'callOrder', 'confirmedBy', 'lotNumber'];
+/** Printed only when the answer is yes. */
+const CONTACT_FLAG_KEYS = ['hasKey', 'isDecisionMaker'];
 
 /** A paused medication stays, because a caregiver must know not to give it. */
 function isRelevant(record: VaultRecord, today: IsoDate): boolean {
@@ -12,13 +14,10 @@ function isRelevant(record: VaultRecord, today: IsoDate): boolean {
   return !status?.isInactive || status.label === 'Paused';
 }
 
-function listRedundantKeys(
-  { values: { startDate, status } }: VaultRecord,
-  today: IsoDate,
-): string[] {
-  const keys = [...ADMINISTRATIVE_KEYS];
-  if (typeof startDate === 'string' && startDate <= today) keys.push('startDate');
-  if (status === 'active') keys.push('status');
+function listRedundantKeys({ values }: VaultRecord, today: IsoDate): string[] {
+  const keys = [...ADMINISTRATIVE_KEYS, ...CONTACT_FLAG_KEYS.filter((key) => values[key] === 'no')];
+  if (typeof values.startDate === 'string' && values.startDate <= today) keys.push('startDate');
+  if (values.status === 'active') keys.push('status');
   return keys;
 }
 
