@@ -14,7 +14,7 @@ export type { RecordInput } from './repositories/writeRecord';
 export type { SearchResult } from './search/buildSearchResult';
 export type { TextSegment } from './search/buildSegments';
 export { MAX_QUERY_LENGTH } from './search/parseQuery';
-export { MAX_SEARCH_RESULT_COUNT, type SearchResults } from './search/searchRepository';
+export { DEFAULT_SEARCH_LIMIT, type SearchResults } from './search/searchRepository';
 export * from './snapshot';
 export type { Vault } from './Vault';
 export { VaultOpenError, type VaultOpenErrorCode } from './VaultOpenError';

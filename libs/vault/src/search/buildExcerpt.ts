@@ -1,7 +1,7 @@
 import { buildSegments, type TextSegment } from './buildSegments';
 import type { MaskedRange } from './createMasker';
 import type { TextRange } from './createTextMapper';
-import { findMatchRanges } from './findMatches';
+import { findBestMatchIndex, findMatchRanges } from './findMatches';
 import type { SearchTerm } from './parseQuery';
 
 /** A match within this many characters of the start is visible without cutting the start. */
@@ -21,7 +21,7 @@ export interface ExcerptOptions {
 /** The index of the next whitespace. Without one nearby, the next index that splits no character. */
 function findCutIndex(text: string, index: number): number {
   if (index >= text.length) return text.length;
-  const followingText = `${text} `.slice(index, index + MAX_WORD_LENGTH);
+  const followingText = text.slice(index, index + MAX_WORD_LENGTH).padEnd(MAX_WORD_LENGTH);
   const whitespaceOffset = followingText.search(/\s/);
   if (whitespaceOffset >= 0) return index + whitespaceOffset;
   return LOW_SURROGATE_PATTERN.test(followingText) ? index + 1 : index;
@@ -52,4 +52,14 @@ export function buildExcerpt(
     }),
     { text: text.slice(end).trim() ? '…' : '', isMatch: false },
   ];
+}
+
+/** The part of `text` that has the most of `terms`. */
+export function buildMatchExcerpt(
+  text: string,
+  terms: readonly SearchTerm[],
+  options: ExcerptOptions,
+): TextSegment[] {
+  const matchIndex = text.length > MAX_UNCUT_LEAD_LENGTH ? findBestMatchIndex(text, terms) : null;
+  return buildExcerpt(text, matchIndex ?? 0, options);
 }

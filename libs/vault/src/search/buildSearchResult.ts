@@ -1,6 +1,6 @@
 import { difference, maxBy } from 'es-toolkit';
 
-import { buildExcerpt, type ExcerptOptions } from './buildExcerpt';
+import { buildExcerpt, buildMatchExcerpt, type ExcerptOptions } from './buildExcerpt';
 import { mergeSegments, type TextSegment } from './buildSegments';
 import { findIdentifierRanges, type Masker } from './createMasker';
 import { findBestMatchIndex, listMatchingTerms } from './findMatches';
@@ -8,14 +8,6 @@ import type { Passage, SearchItem, SearchTarget } from './listSearchItems';
 import type { SearchTerm } from './parseQuery';
 
 export type SearchResult = SearchTarget & { title: TextSegment[]; snippet: TextSegment[] };
-
-function buildMatchExcerpt(
-  text: string,
-  terms: readonly SearchTerm[],
-  options: ExcerptOptions,
-): TextSegment[] {
-  return buildExcerpt(text, findBestMatchIndex(text, terms) ?? 0, options);
-}
 
 function buildPassageSnippet(
   { label, text, mask }: Passage,

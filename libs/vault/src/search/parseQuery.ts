@@ -1,7 +1,6 @@
-import { uniq, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import { normalizeText, splitTokens } from './normalizeText';
-import { TOKEN_SEPARATOR } from './toIndexedText';
 
 export const MAX_QUERY_LENGTH = 100;
 
@@ -10,8 +9,7 @@ const POSSESSIVE_PATTERN = /(\S)['’]s(?=\s|$)/gi;
 
 /** One word of a query. */
 export interface SearchTerm {
-  /** The forms in which the index can contain the term. */
-  indexedForms: string[];
+  tokens: readonly string[];
   /** A term that is shorter than a trigram matches only at the start of a token. */
   isShort: boolean;
   /** Finds the term in normalized text. */
@@ -31,15 +29,8 @@ function buildPattern(tokens: readonly string[], isShort: boolean): RegExp {
 }
 
 function buildTerm(tokens: readonly string[]): SearchTerm {
-  const compound = tokens.join('');
-  const tokenSequence = tokens.join(TOKEN_SEPARATOR);
-  const isShort = Array.from(compound).length < TRIGRAM_LENGTH;
-  return {
-    // A short compound is too unspecific: "0.5" would find every "05".
-    indexedForms: isShort ? [tokenSequence] : uniq([tokenSequence, compound]),
-    isShort,
-    pattern: buildPattern(tokens, isShort),
-  };
+  const isShort = Array.from(tokens.join('')).length < TRIGRAM_LENGTH;
+  return { tokens, isShort, pattern: buildPattern(tokens, isShort) };
 }
 
 /** Punctuation is not searched for, so a `query` that has nothing else has no terms. */

@@ -1,46 +1,82 @@
-import { union } from 'es-toolkit';
+import type { SqlStatement } from '@hearthfile/device';
+import { partition, union } from 'es-toolkit';
 
 import type { Connection } from '../database/Database';
-import { selectRows } from '../database/selectRows';
 import type { SearchTerm } from './parseQuery';
-import { TOKEN_SEPARATOR } from './toIndexedText';
 
-interface RankTier {
+interface WordTier {
   columns: string;
-  extent: 'token' | 'prefix' | 'substring';
+  isWholeWord?: boolean;
 }
 
-/** Best first. Unlike bm25, which scores every match, tiers stop as soon as the limit is reached. */
-const RANK_TIERS: readonly RankTier[] = [
-  { columns: 'title', extent: 'token' },
-  { columns: 'title', extent: 'prefix' },
-  { columns: 'title keywords', extent: 'prefix' },
-  { columns: 'title keywords details', extent: 'prefix' },
-  { columns: 'title keywords details recognizedText', extent: 'prefix' },
-  { columns: 'title keywords details', extent: 'substring' },
-  { columns: 'title keywords details recognizedText profileName', extent: 'substring' },
+/**
+ * Best first; matches inside a word follow them. Unlike bm25, which scores every match, a tier
+ * stops at the limit. These use `wordIndex`, since ranking on trigrams is ten times slower.
+ */
+const WORD_TIERS: readonly WordTier[] = [
+  { columns: 'title', isWholeWord: true },
+  { columns: 'title' },
+  { columns: 'title keywords' },
+  { columns: 'title keywords details' },
+  { columns: 'title keywords details recognizedText' },
 ];
 
 // An entity gets a new entryId on each save, so the most recently saved comes first.
-const SELECT_MATCHES = `
-  SELECT entityId FROM searchIndex JOIN searchEntries ON entryId = searchIndex.rowid
-  WHERE searchIndex MATCH ? ORDER BY searchIndex.rowid DESC LIMIT ?`;
+const SELECT_WORD_MATCHES = `
+  SELECT entityId FROM wordIndex(?) JOIN searchEntries ON entryId = wordIndex.rowid
+  ORDER BY wordIndex.rowid DESC LIMIT ?`;
 
-function buildTermExpression(
-  { indexedForms, isShort }: SearchTerm,
-  extent: RankTier['extent'],
-): string {
-  const start = extent === 'substring' && !isShort ? '' : TOKEN_SEPARATOR;
-  const end = extent === 'token' ? ' ' : '';
-  return `(${indexedForms.map((form) => `"${start}${form}${end}"`).join(' OR ')})`;
+// The unary plus keeps SQLite from running the trigram query once for each row of the subquery.
+const SELECT_SUBSTRING_MATCHES = `
+  SELECT entityId FROM trigramIndex(?1) JOIN searchEntries ON entryId = trigramIndex.rowid
+  WHERE ?2 = '' OR +trigramIndex.rowid IN (SELECT rowid FROM wordIndex(?2))
+  ORDER BY trigramIndex.rowid DESC LIMIT ?3`;
+
+function buildWordExpression(terms: readonly SearchTerm[], isWholeWord = false): string {
+  const termExpressions = terms.map(({ tokens, isShort }) => {
+    // A short compound is too unspecific: "0.5" would find every "05".
+    const phrases =
+      isShort || tokens.length === 1 ? [tokens.join(' ')] : [tokens.join(' '), tokens.join('')];
+    return `(${phrases.map((phrase) => `"${phrase}"${isWholeWord ? '' : '*'}`).join(' OR ')})`;
+  });
+  return termExpressions.join(' AND ');
 }
 
-/** At least one term is in `columns`. Each other term is there or in the profile's name. */
-function buildMatchExpression(terms: readonly SearchTerm[], { columns, extent }: RankTier): string {
-  const expressions = terms.map((term) => buildTermExpression(term, extent));
-  const anyTerm = `{${columns}}: (${expressions.join(' OR ')})`;
-  const allTerms = `{${columns} profileName}: (${expressions.join(' AND ')})`;
-  return terms.length === 1 ? anyTerm : `${allTerms} AND ${anyTerm}`;
+function buildWordStatement(
+  terms: readonly SearchTerm[],
+  { columns, isWholeWord }: WordTier,
+  limit: number,
+): SqlStatement {
+  return {
+    sql: SELECT_WORD_MATCHES,
+    parameters: [`{${columns}}: (${buildWordExpression(terms, isWholeWord)})`, limit],
+  };
+}
+
+function buildSubstringStatements(terms: readonly SearchTerm[], limit: number): SqlStatement[] {
+  const [shortTerms, longTerms] = partition(terms, ({ isShort }) => isShort);
+  if (longTerms.length === 0) return [];
+  const trigramExpression = longTerms.map(({ tokens }) => `"${tokens.join('')}"`).join(' AND ');
+  return [
+    {
+      sql: SELECT_SUBSTRING_MATCHES,
+      parameters: [trigramExpression, buildWordExpression(shortTerms), limit],
+    },
+  ];
+}
+
+/**
+ * A profile's name narrows a query, as in "maya passport". A name alone matches everything of
+ * that profile, which then ranks below the entities that mention it.
+ */
+async function listWordTiers(
+  connection: Connection,
+  terms: readonly SearchTerm[],
+): Promise<WordTier[]> {
+  const nameTier = { columns: 'profileName' };
+  const nameMatches = await connection.execute(buildWordStatement(terms, nameTier, 1));
+  if (nameMatches.length > 0) return [...WORD_TIERS, nameTier];
+  return WORD_TIERS.map((tier) => ({ ...tier, columns: `profileName ${tier.columns}` }));
 }
 
 /** Resolves the ids of the best `limit` entities that match all `terms`. */
@@ -49,15 +85,18 @@ export async function rankEntities(
   terms: readonly SearchTerm[],
   limit: number,
 ): Promise<string[]> {
+  const wordTiers = await listWordTiers(connection, terms);
+  const statements = [
+    ...wordTiers.map((tier) => buildWordStatement(terms, tier, limit)),
+    ...buildSubstringStatements(terms, limit),
+  ];
+
   let entityIds: string[] = [];
-  for (const tier of RANK_TIERS) {
-    const rows = await selectRows<{ entityId: string }>(connection, SELECT_MATCHES, [
-      buildMatchExpression(terms, tier),
-      limit,
-    ]);
+  for (const statement of statements) {
+    const rows = await connection.execute(statement);
     entityIds = union(
       entityIds,
-      rows.map((row) => row.entityId),
+      rows.map((row) => String(row.entityId)),
     );
     if (entityIds.length >= limit) break;
   }

@@ -10,18 +10,19 @@ import { parseQuery } from './parseQuery';
 import { rankEntities } from './rankEntities';
 import { selectSensitiveValues } from './sensitiveValues';
 
-export const MAX_SEARCH_RESULT_COUNT = 50;
+/** About three screens. Building the snippets is most of the cost of a search. */
+export const DEFAULT_SEARCH_LIMIT = 20;
 
 export interface SearchResults {
   /** Each group is ordered by rank, and the groups by the rank of their first result. */
   groups: { profileId: string; results: SearchResult[] }[];
-  /** True when more than `MAX_SEARCH_RESULT_COUNT` entities match. */
+  /** True when more than `limit` entities match. */
   isTruncated: boolean;
 }
 
 export interface SearchRepository {
   /** Finds the entities that have every word of `query`, which is plain text. */
-  searchVault(query: string): Promise<SearchResults>;
+  searchVault(query: string, limit?: number): Promise<SearchResults>;
 }
 
 async function selectSearchItems(
@@ -49,16 +50,13 @@ export function createSearchRepository({ database }: VaultContext): SearchReposi
   }
 
   return {
-    async searchVault(query) {
+    async searchVault(query, limit = DEFAULT_SEARCH_LIMIT) {
       const terms = parseQuery(query);
       if (terms.length === 0) return { groups: [], isTruncated: false };
 
       return database.runRead(async (connection) => {
-        const entityIds = await rankEntities(connection, terms, MAX_SEARCH_RESULT_COUNT + 1);
-        const items = await selectSearchItems(
-          connection,
-          entityIds.slice(0, MAX_SEARCH_RESULT_COUNT),
-        );
+        const entityIds = await rankEntities(connection, terms, limit + 1);
+        const items = await selectSearchItems(connection, entityIds.slice(0, limit));
         const masker = await loadMasker(connection);
         const rankedResults = items.map((item) => buildSearchResult(item, terms, masker));
         const resultsByProfileId = groupBy(rankedResults, ({ profileId }) => profileId);
@@ -67,7 +65,7 @@ export function createSearchRepository({ database }: VaultContext): SearchReposi
             profileId,
             results,
           })),
-          isTruncated: entityIds.length > MAX_SEARCH_RESULT_COUNT,
+          isTruncated: entityIds.length > limit,
         };
       });
     },

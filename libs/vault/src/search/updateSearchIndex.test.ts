@@ -86,10 +86,11 @@ describe('with a record whose notes have an earlier passport number', () => {
   });
 
   it('keeps nothing of it after removeRows', async () => {
-    expect(await connection.execute({ sql: 'SELECT * FROM sensitiveValues' })).toEqual([]);
-    expect(await connection.execute({ sql: `SELECT rowid FROM searchIndex('replaces')` })).toEqual(
-      [],
-    );
+    const sql = `SELECT recordId FROM sensitiveValues
+      UNION ALL SELECT rowid FROM wordIndex('replaces')
+      UNION ALL SELECT rowid FROM trigramIndex('replaces')`;
+
+    expect(await connection.execute({ sql })).toEqual([]);
   });
 
   it('masks the number after a restore', async () => {

@@ -6,10 +6,13 @@ export const createSearchTables = [
     profileName TEXT NOT NULL
   ) STRICT`,
 
-  // The rowid is an entryId. The text arrives folded, and only its trigrams are stored.
-  `CREATE VIRTUAL TABLE searchIndex USING fts5 (
+  // In both indexes the rowid is an entryId, and the text arrives folded and is not stored.
+  `CREATE VIRTUAL TABLE wordIndex USING fts5 (
     profileName, title, keywords, details, recognizedText,
-    tokenize = 'trigram case_sensitive 1', content = '', contentless_delete = 1
+    tokenize = 'ascii', prefix = '1 2', content = '', contentless_delete = 1
+  )`,
+  `CREATE VIRTUAL TABLE trigramIndex USING fts5 (
+    text, tokenize = 'trigram case_sensitive 1', content = '', contentless_delete = 1
   )`,
 
   // Every value that a sensitive field of the record has or had.
