@@ -1,6 +1,7 @@
 import type { RestorePoint } from '@hearthfile/backup';
 
 import { type BackupPhone, createBackupPhone } from './createBackupPhone';
+import { readVaultContents, type VaultContents } from './readVaultContents';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -27,6 +28,17 @@ export async function restoreOnNewPhone(
   await newPhone.backup.resumeBackup();
   await newPhone.backup.restoreVault(pointId);
   return newPhone;
+}
+
+export async function readPointContents(
+  sameAccountAs: BackupPhone,
+  pointId: string,
+): Promise<VaultContents> {
+  const newPhone = await createBackupPhone({ sameAccountAs });
+  await newPhone.backup.restoreVault(pointId);
+  const contents = await readVaultContents(newPhone);
+  await newPhone.vault.close();
+  return contents;
 }
 
 /** Moves Jest's fake clock without running timers. */

@@ -7,6 +7,7 @@ import {
   launchApp,
   listDriveFiles,
   listOwnPoints,
+  readPointContents,
   readVaultContents,
   saveCheckpoint,
 } from '@hearthfile/test/backup';
@@ -32,12 +33,6 @@ async function failEachCall(initialPhone, mode, operation, verify) {
     if (!fault.wasTriggered()) return callIndex;
     await verify(await launchApp(phone), result);
   }
-}
-
-async function readPointContents(sameAccountAs, pointId) {
-  const newPhone = await createBackupPhone({ sameAccountAs });
-  await newPhone.backup.restoreVault(pointId);
-  return readVaultContents(newPhone);
 }
 
 it.each(FAULT_MODES)(
