@@ -8,3 +8,13 @@ test('opens Home after Unlock', async ({ page, phone }) => {
 
   await expect(page.getByRole('heading', { name: 'Home' }).first()).toBeVisible();
 });
+
+test('installs the sample family from the controls page', async ({ page }) => {
+  const appFrame = page.frameLocator('iframe');
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Sample family, empty drive' }).click();
+  await appFrame.getByRole('button', { name: 'Unlock' }).click();
+
+  await expect(appFrame.getByText('Rosa Rivera')).toBeVisible();
+});

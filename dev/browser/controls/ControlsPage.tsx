@@ -50,6 +50,7 @@ export function ControlsPage({ servicesByPhone }: Props): ReactElement {
       </div>
       <aside>
         <h1>Phone controls</h1>
+        <p role="status">{statusMessage}</p>
         <fieldset disabled={isInstalling}>
           <legend>Data</legend>
           <label>
@@ -80,7 +81,6 @@ export function ControlsPage({ servicesByPhone }: Props): ReactElement {
           </button>
           <button onClick={() => void tapNextNotification()}>Tap the next notification</button>
         </fieldset>
-        <p role="status">{statusMessage}</p>
       </aside>
     </>
   );

@@ -40,7 +40,7 @@ iframe {
 
 aside {
   display: grid;
-  gap: 16px;
+  gap: 10px;
   width: 340px;
 }
 
@@ -57,7 +57,7 @@ h1 {
 
 fieldset {
   display: grid;
-  gap: 8px;
+  gap: 6px;
   margin: 0;
   padding: 8px 0 0;
   border: 0;
