@@ -1,14 +1,13 @@
 export type { PdfFile } from './assembly/finishJob';
-export { buildTimelinePrintout } from './content/buildTimelinePrintout';
+export { buildPrintout, type PrintRequest } from './content/buildPrintout';
 export { buildEmergencySummary } from './content/care/buildEmergencySummary';
 export {
-  buildGuide,
   getGuideDefinition,
   type GuideSection,
-  type GuideSelection,
   listGuideSections,
 } from './content/care/buildGuide';
 export type { GuideSectionCode } from './content/care/guideSections';
+export { listMissingEmergencyTypes } from './content/care/listMissingEmergencyTypes';
 export {
   applySelection,
   countAttachedFiles,

@@ -19,12 +19,11 @@ export async function loadProfileContent(
   vault: Vault,
   profileId: string,
 ): Promise<ProfileContent | null> {
-  const [profiles, records, events, documents] = await Promise.all([
-    vault.profiles.listProfiles(),
+  const [profile, records, events, documents] = await Promise.all([
+    vault.profiles.getProfile(profileId),
     vault.records.listRecords(profileId),
     vault.events.listEvents(profileId),
     vault.documents.listAttachments(profileId),
   ]);
-  const profile = profiles.find(({ id }) => id === profileId);
   return profile ? { profile, records, events, documents } : null;
 }

@@ -1,4 +1,4 @@
-import type { VaultRecord } from '@hearthfile/domain';
+import type { FieldValues, VaultRecord } from '@hearthfile/domain';
 
 import { findLastUpdated } from './selectRecords';
 
@@ -8,9 +8,13 @@ export const STATUS_KEYS = ['allergyStatus', 'medicationStatus'];
 const STATUS_TYPE_CODES = ['healthSummary', 'petDetails'];
 const NOT_RECORDED = 'Not recorded';
 
+export function getStatusValues(records: readonly VaultRecord[]): FieldValues {
+  return findLastUpdated(records, STATUS_TYPE_CODES)?.values ?? {};
+}
+
 /** The text for a profile without allergy records. Only an explicit status reads as "none". */
 export function describeAbsentAllergies(records: readonly VaultRecord[]): string {
-  const status = findLastUpdated(records, STATUS_TYPE_CODES)?.values.allergyStatus;
+  const status = getStatusValues(records).allergyStatus;
   if (status === 'noneKnown') return 'No known allergies';
   return status === 'hasAllergies'
     ? 'Has allergies, but the details are not recorded'
@@ -19,7 +23,7 @@ export function describeAbsentAllergies(records: readonly VaultRecord[]): string
 
 /** The text for a profile without current medications. Only an explicit status reads as "none". */
 export function describeAbsentMedications(records: readonly VaultRecord[]): string {
-  const status = findLastUpdated(records, STATUS_TYPE_CODES)?.values.medicationStatus;
+  const status = getStatusValues(records).medicationStatus;
   if (status === 'none') return 'Takes no medication';
   return status === 'takesMedication'
     ? 'Takes medication, but the details are not recorded'

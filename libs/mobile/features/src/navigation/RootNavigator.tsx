@@ -5,6 +5,11 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useSetting } from '../app/AppRuntime';
 import { DocumentViewerScreen } from '../documents/DocumentViewerScreen';
+import { ExportScreen } from '../export/ExportScreen';
+import { PdfPreviewScreen } from '../export/preview/PdfPreviewScreen';
+import { ShareRecordScreen } from '../export/ShareRecordScreen';
+import { EmergencySummaryScreen } from '../guides/EmergencySummaryScreen';
+import { GuideBuilderScreen } from '../guides/GuideBuilderScreen';
 import { FirstRunScreen } from '../onboarding/FirstRunScreen';
 import { ProfileEditorScreen } from '../profiles/ProfileEditorScreen';
 import { EditRecordScreen } from '../records/editor/EditRecordScreen';
@@ -44,6 +49,11 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="NewRecord" component={NewRecordScreen} />
         <Stack.Screen name="EditRecord" component={EditRecordScreen} />
         <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="ShareRecord" component={ShareRecordScreen} />
+        <Stack.Screen name="GuideBuilder" component={GuideBuilderScreen} />
+        <Stack.Screen name="EmergencySummary" component={EmergencySummaryScreen} />
+        <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
         <Stack.Screen name="ScanFlow" component={ScanFlowScreen} />
       </Stack.Navigator>
     </NavigationContainer>

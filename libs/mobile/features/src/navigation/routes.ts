@@ -1,5 +1,6 @@
 import type { PickedFile } from '@hearthfile/device';
 import type { CategoryCode } from '@hearthfile/domain';
+import type { PrintRequest } from '@hearthfile/pdf';
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -33,6 +34,12 @@ export type RootParamList = {
   NewRecord: { profileId: string; typeCode: string };
   EditRecord: { recordId: string };
   DocumentViewer: { documentId: string };
+  Export: { profileId: string };
+  ShareRecord: { recordId: string };
+  GuideBuilder: { profileId: string };
+  EmergencySummary: { profileId: string };
+  /** With `shouldShare`, the share sheet opens as soon as the PDF is ready. */
+  PdfPreview: { profileId: string; request: PrintRequest; shouldShare?: boolean };
   ScanFlow: { pickedFiles: PickedFile[] };
 };
 

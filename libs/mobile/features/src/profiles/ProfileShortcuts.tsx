@@ -1,8 +1,14 @@
 import type { ColorRole } from '@hearthfile/design-tokens';
 import type { Profile } from '@hearthfile/domain';
 import { type Action, createStyles, Icon, Text, TouchableCard, useTheme } from '@hearthfile/ui';
+import { compact } from 'es-toolkit';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+
+import { useAppNavigation } from '../navigation/routes';
 
 /** The narrowest window, at the default text size, that fits four labels in one row. */
 const MIN_SINGLE_ROW_WIDTH = 360;
@@ -11,8 +17,23 @@ interface Shortcut extends Required<Action> {
   color?: ColorRole;
 }
 
-function useShortcuts(_profile: Profile): Shortcut[] {
-  return [];
+function useShortcuts({ id: profileId, kind }: Profile): Shortcut[] {
+  const { navigate } = useAppNavigation();
+  const isPersonOrPet = kind !== 'home';
+  return compact<Shortcut | false>([
+    isPersonOrPet && {
+      label: 'Emergency',
+      icon: Siren,
+      color: 'danger',
+      onPress: () => navigate('EmergencySummary', { profileId }),
+    },
+    { label: 'Share', icon: Share, onPress: () => navigate('Export', { profileId }) },
+    isPersonOrPet && {
+      label: 'Print guide',
+      icon: Printer,
+      onPress: () => navigate('GuideBuilder', { profileId }),
+    },
+  ]);
 }
 
 export function ProfileShortcuts({ profile }: { profile: Profile }): ReactNode {

@@ -1,6 +1,7 @@
 import { listFilledFields } from '@hearthfile/domain';
-import { Card, Row, ScreenScrollView, Section, TextButton } from '@hearthfile/ui';
+import { Card, IconButton, Row, ScreenScrollView, Section, TextButton } from '@hearthfile/ui';
 import History from 'lucide-react-native/icons/history';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
@@ -26,11 +27,18 @@ export function RecordScreen({ route, navigation }: ScreenProps<'Record'>): Reac
     <Page
       name={recordType.label}
       actions={
-        <TextButton
-          label="Edit"
-          color="text"
-          onPress={() => navigation.navigate('EditRecord', { recordId })}
-        />
+        <>
+          <IconButton
+            label="Share record"
+            icon={Share}
+            onPress={() => navigation.navigate('ShareRecord', { recordId })}
+          />
+          <TextButton
+            label="Edit"
+            color="text"
+            onPress={() => navigation.navigate('EditRecord', { recordId })}
+          />
+        </>
       }
     >
       <ScreenScrollView key={recordId}>
