@@ -78,7 +78,7 @@ it('blocks a save until the required field is filled', async () => {
 it('stores a weight typed with a decimal comma', async () => {
   await startRecord('Height and weight');
 
-  await chooseDate('Date', '2027-01-02');
+  await chooseDate('Date measured', '2027-01-02');
   await enterText('Weight', ' 93,5 ');
   await pressButtons('Save', 'Medical');
 

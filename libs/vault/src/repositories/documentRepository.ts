@@ -5,12 +5,16 @@ import {
   isPasswordProtected,
   type VaultDocument,
 } from '@hearthfile/domain';
+import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 import type { Connection } from '../database/Database';
 import { selectRows } from '../database/selectRows';
 import { renderThumbnail } from '../files/renderThumbnail';
 import type { VaultContext } from './VaultContext';
+
+/** Each render holds one full-size image in memory. */
+const MAX_CONCURRENT_RENDER_COUNT = 3;
 
 /** A document, without its text, and with the record or history event that it is attached to. */
 export interface DocumentSummary extends Omit<
@@ -84,8 +88,7 @@ export function createDocumentRepository({
   database,
   fileStore,
 }: VaultContext): DocumentRepository {
-  // One full-size image is decoded at a time, and two requests never write one thumbnail at once.
-  const runRenderTask = pLimit(1);
+  const runRenderTask = pLimit(MAX_CONCURRENT_RENDER_COUNT);
 
   async function readOriginal({ sha256, bytes }: DocumentContent): Promise<Uint8Array> {
     return bytes ?? fileStore.originals.readFile(sha256);
@@ -94,7 +97,9 @@ export function createDocumentRepository({
   async function createThumbnail(content: DocumentContent): Promise<Uint8Array | null> {
     const thumbnail = await renderThumbnail(services, content.mime, await readOriginal(content));
     const isStored = !content.bytes;
-    if (thumbnail && isStored) await fileStore.thumbnails.writeFile(content.sha256, thumbnail);
+    // A full disk must not hide a thumbnail that was rendered.
+    if (thumbnail && isStored)
+      await fileStore.thumbnails.writeFile(content.sha256, thumbnail).catch(noop);
     return thumbnail;
   }
 

@@ -7,6 +7,9 @@ import { createStyles } from '../theme/createStyles';
 /** True above a tab bar, which takes the bottom safe area itself. */
 export const HasTabBarContext = createContext(false);
 
+/** The safe area that scrolling content passes under, and so must add to its own padding. */
+export const ContentBottomInsetContext = createContext(0);
+
 interface ScreenProps {
   header?: ReactNode;
   /** The main actions, pinned above the keyboard or the bottom edge. */
@@ -22,7 +25,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
       style={styles.screen}
     >
       <View
@@ -30,14 +33,16 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
           styles.fill,
           {
             paddingTop: insets.top,
-            paddingBottom: bottomInset,
+            paddingBottom: footer ? bottomInset : 0,
             paddingLeft: insets.left,
             paddingRight: insets.right,
           },
         ]}
       >
         {header}
-        <View style={styles.fill}>{children}</View>
+        <ContentBottomInsetContext value={footer ? 0 : bottomInset}>
+          <View style={styles.fill}>{children}</View>
+        </ContentBottomInsetContext>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>

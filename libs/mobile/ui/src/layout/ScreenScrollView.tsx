@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
-import { Platform, ScrollView, type ScrollViewProps } from 'react-native';
+import { sizes, spacing } from '@hearthfile/design-tokens';
+import { type ReactNode, useContext } from 'react';
+import { Platform, ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
 
-import { createStyles } from '../theme/createStyles';
+import { ContentBottomInsetContext } from './Screen';
 
 /** For every vertical list: a tap reaches its control while the keyboard is open. */
 export const SCROLL_PROPS = {
@@ -9,10 +10,13 @@ export const SCROLL_PROPS = {
   keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
 } satisfies ScrollViewProps;
 
-export const useContentStyles = createStyles(({ sizes, spacing }) => ({
-  padding: { flexGrow: 1, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xl },
-  stack: { gap: sizes.contentGap },
-}));
+export function useContentStyles(): { padding: ViewStyle; stack: ViewStyle } {
+  const paddingBottom = spacing.xl + useContext(ContentBottomInsetContext);
+  return {
+    padding: { flexGrow: 1, paddingHorizontal: sizes.screenMargin, paddingBottom },
+    stack: { gap: sizes.contentGap },
+  };
+}
 
 /** A screen's scrolling content, with the screen margin around and one gap between children. */
 export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {

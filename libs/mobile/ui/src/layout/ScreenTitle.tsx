@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { Text } from '../content/Text';
 import { createStyles } from '../theme/createStyles';
 
+/** Beside an avatar, a longer name is set smaller. */
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 interface ScreenTitleProps {
   title: string;
   subtitle?: string;
@@ -23,7 +26,10 @@ export function ScreenTitle({
     <View style={styles.row}>
       {leading}
       <View style={styles.texts}>
-        <Text role="heading" variant={variant}>
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH && leading ? 'title' : variant}
+        >
           {title}
         </Text>
         {subtitle ? (
