@@ -1,13 +1,23 @@
 import { App } from '@hearthfile/features';
 import { openVault, type Vault } from '@hearthfile/vault';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { createTestPhone, type TestPhone } from '../../createTestPhone';
 import { pressButton } from './actions';
 import { nativeViews } from './nativeViews';
+import { trackDeviceCalls, waitForDeviceCalls } from './trackDeviceCalls';
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// The query cache's garbage collection timers outlive the app, and would keep Jest from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 const appStateListeners = new Set<(appState: AppStateStatus) => void>();
 
@@ -20,9 +30,11 @@ beforeEach(() => {
   });
 });
 
+afterEach(waitForDeviceCalls);
+
 /** A cold start, which ends on the lock gate. Call `screen.unmount()` first for a restart. */
 export async function launchApp(phone: TestPhone = createTestPhone()): Promise<TestPhone> {
-  render(<App services={phone.services} views={nativeViews} />);
+  render(<App services={trackDeviceCalls(phone.services)} views={nativeViews} />);
   await screen.findByText('Your vault is locked');
   return phone;
 }
