@@ -10,7 +10,7 @@ function formatRow({ title, cells, details }: PrintoutRow): string {
 function listBlockLines(block: Block): (string | undefined)[] {
   switch (block.kind) {
     case 'table':
-      return [block.heading && `# ${block.heading.text}`, block.note, ...block.rows.map(formatRow)];
+      return [`# ${block.heading.text}`, block.note, ...block.rows.map(formatRow)];
     case 'text':
       return [block.heading && `# ${block.heading.text}`, block.text];
     case 'alert':

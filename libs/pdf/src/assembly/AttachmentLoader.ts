@@ -80,10 +80,11 @@ export class AttachmentLoader {
       .catch(ignoreDamageError);
   }
 
-  private async appendPdf({ document, ownerTitle }: AttachmentBlock): Promise<Markup> {
+  private async appendPdf(block: AttachmentBlock): Promise<Markup> {
+    const { document, ownerTitle } = block;
     const { fileName, pageCount, sha256, sizeBytes } = document;
     if (pageCount === null) return this.omitDocument(document, 'passwordProtected');
-    if (this.appendicesBySha256.has(sha256)) return renderAppendedNote(fileName, pageCount);
+    if (this.appendicesBySha256.has(sha256)) return renderAppendedNote(block, pageCount);
     if (this.appendedByteCount + sizeBytes > MAX_APPENDED_BYTE_COUNT)
       return this.omitDocument(document, 'tooLarge');
 
@@ -93,7 +94,7 @@ export class AttachmentLoader {
 
     this.appendedByteCount += sizeBytes;
     this.appendicesBySha256.set(sha256, { label: `Attached to ${ownerTitle}: ${fileName}`, pages });
-    return renderAppendedNote(fileName, pages.length);
+    return renderAppendedNote(block, pages.length);
   }
 
   private omitDocument(

@@ -1,7 +1,8 @@
 import type { IconName, VaultDocument } from '@hearthfile/domain';
 import type { ProfileSummary } from '@hearthfile/vault';
 
-export type PrintIconName = IconName | 'circle-pause' | 'circle-slash' | 'paperclip';
+export type PrintIconName =
+  IconName | 'bird' | 'cat' | 'dog' | 'rabbit' | 'circle-pause' | 'circle-slash' | 'paperclip';
 
 export interface Heading {
   text: string;
@@ -35,8 +36,10 @@ export interface TableBlock {
   kind: 'table';
   /** The label of the category that starts with this table. */
   categoryLabel?: string;
-  heading?: Heading;
+  heading: Heading;
   note?: string;
+  /** Set for allergies and medications, where a part of the list must not be taken for all of it. */
+  isSafetyCritical?: boolean;
   columns: Columns;
   rows: Row[];
 }

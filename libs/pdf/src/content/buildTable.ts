@@ -41,7 +41,7 @@ export function buildRow(record: VaultRecord, layout: TableLayout, options: Form
 
 /** One row a record. Returns no block when `records` is empty. */
 export function buildTable(
-  heading: Heading | undefined,
+  heading: Heading,
   layout: TableLayout,
   records: readonly VaultRecord[],
   options: FormatOptions,

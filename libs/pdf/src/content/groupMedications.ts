@@ -18,7 +18,7 @@ import {
 export const MEDICATION_TYPE_CODES = ['medication', 'rescueMedication', 'supplement'] as const;
 
 /** Records that are printed under one heading. */
-export interface RecordGroup {
+interface RecordGroup {
   heading: Heading;
   layout: TableLayout;
   records: VaultRecord[];

@@ -6,18 +6,21 @@ import baby from 'lucide/dist/esm/icons/baby.mjs';
 import banknote from 'lucide/dist/esm/icons/banknote.mjs';
 import bath from 'lucide/dist/esm/icons/bath.mjs';
 import bed from 'lucide/dist/esm/icons/bed.mjs';
+import bird from 'lucide/dist/esm/icons/bird.mjs';
 import bone from 'lucide/dist/esm/icons/bone.mjs';
 import brain from 'lucide/dist/esm/icons/brain.mjs';
 import briefcase from 'lucide/dist/esm/icons/briefcase.mjs';
 import bug from 'lucide/dist/esm/icons/bug.mjs';
 import bus from 'lucide/dist/esm/icons/bus.mjs';
 import car from 'lucide/dist/esm/icons/car.mjs';
+import cat from 'lucide/dist/esm/icons/cat.mjs';
 import circlePause from 'lucide/dist/esm/icons/circle-pause.mjs';
 import circleSlash from 'lucide/dist/esm/icons/circle-slash.mjs';
 import clipboardCheck from 'lucide/dist/esm/icons/clipboard-check.mjs';
 import clipboardList from 'lucide/dist/esm/icons/clipboard-list.mjs';
 import clock from 'lucide/dist/esm/icons/clock.mjs';
 import cpu from 'lucide/dist/esm/icons/cpu.mjs';
+import dog from 'lucide/dist/esm/icons/dog.mjs';
 import droplets from 'lucide/dist/esm/icons/droplets.mjs';
 import ear from 'lucide/dist/esm/icons/ear.mjs';
 import fileText from 'lucide/dist/esm/icons/file-text.mjs';
@@ -47,6 +50,7 @@ import phone from 'lucide/dist/esm/icons/phone.mjs';
 import pill from 'lucide/dist/esm/icons/pill.mjs';
 import plane from 'lucide/dist/esm/icons/plane.mjs';
 import plug from 'lucide/dist/esm/icons/plug.mjs';
+import rabbit from 'lucide/dist/esm/icons/rabbit.mjs';
 import receipt from 'lucide/dist/esm/icons/receipt.mjs';
 import ruler from 'lucide/dist/esm/icons/ruler.mjs';
 import scale from 'lucide/dist/esm/icons/scale.mjs';
@@ -83,18 +87,21 @@ export const ICON_NODES = {
   banknote,
   bath,
   bed,
+  bird,
   bone,
   brain,
   briefcase,
   bug,
   bus,
   car,
+  cat,
   'circle-pause': circlePause,
   'circle-slash': circleSlash,
   'clipboard-check': clipboardCheck,
   'clipboard-list': clipboardList,
   clock,
   cpu,
+  dog,
   droplets,
   ear,
   'file-text': fileText,
@@ -124,6 +131,7 @@ export const ICON_NODES = {
   pill,
   plane,
   plug,
+  rabbit,
   receipt,
   ruler,
   scale,

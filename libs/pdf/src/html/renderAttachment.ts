@@ -32,10 +32,13 @@ function renderNote(icon: PrintIconName, text: string): Markup {
   return markup`<div class="unbreakable"><div class="attachment-note">${renderIcon(icon)}<p>${text}</p></div></div>`;
 }
 
-export function renderAppendedNote(fileName: string, pageCount: number): Markup {
+export function renderAppendedNote(
+  { document, ownerTitle }: AttachmentBlock,
+  pageCount: number,
+): Markup {
   return renderNote(
     'paperclip',
-    `Attached at the end: ${fileName} (${formatCount(pageCount, 'page')})`,
+    `${ownerTitle} · ${document.fileName} (${formatCount(pageCount, 'page')}) is at the end of this PDF.`,
   );
 }
 

@@ -63,7 +63,7 @@ function renderTable({ categoryLabel, heading, note, columns, rows }: TableBlock
   const table = markup`
     <div class="unbreakable">
       ${categoryLabel && markup`<h2>${categoryLabel}</h2>`}
-      ${heading && renderHeading(heading)}
+      ${renderHeading(heading)}
       ${note && markup`<p class="note muted">${note}</p>`}
       ${labels && markup`<div class="column-labels columns overline muted">${labels}</div>`}
       ${firstRow}

@@ -5,13 +5,18 @@ import type { PrintoutHeader } from '../content/Printout';
 import { type Markup, markup } from './markup';
 import { renderIcon } from './renderIcon';
 
+const SPECIES_ICON_NAMES = ['bird', 'cat', 'dog', 'rabbit'] as const;
+
 function renderAvatar(profile: Profile, photoUri: string | null): Markup {
   if (photoUri) return markup`<img class="avatar" alt="" src="${photoUri}">`;
 
   const { foreground, background } = tints[getProfileTint(profile)].light;
+  const speciesIconName = SPECIES_ICON_NAMES.find(
+    (name) => name === profile.species?.toLowerCase(),
+  );
   const symbols = {
     person: getInitials(profile.name),
-    pet: renderIcon('paw-print'),
+    pet: renderIcon(speciesIconName ?? 'paw-print'),
     home: renderIcon('house'),
   };
   return markup`<div class="avatar" style="color: ${foreground}; background: ${background}">${symbols[profile.kind]}</div>`;

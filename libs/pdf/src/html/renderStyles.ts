@@ -62,8 +62,7 @@ export function renderStyles({ isCompact }: { isCompact: boolean }): Markup {
     .row { padding: calc(${space.xs} * 1.25) 0; border-bottom: 0.75pt solid ${colors.border}; }
     .row-title { ${semibold} }
     .details { ${isCompact && type.secondary} display: flex; flex-wrap: wrap; gap: 1pt ${spacing.md}pt; padding-top: 1pt; }
-    .detail { display: flex; gap: 0.3em; }
-    .detail .muted { flex: none; }
+    .detail { display: flex; flex-wrap: wrap; column-gap: 0.3em; }
 
     .alert {
       display: flex; gap: ${spacing.sm}pt; padding: ${space.sm} ${spacing.md}pt;

@@ -7,9 +7,10 @@ import type { ReactNode } from 'react';
 
 import { CallButton } from '../shared/CallButton';
 
-function describeRow({ cells, details }: PrintoutRow): string {
+function describeRow({ cells, details, phoneNumber }: PrintoutRow): string {
+  const summaryLine = joinDetails(cells.filter((cell) => cell !== phoneNumber));
   const detailLines = details.map(({ label, text }) => `${label}: ${text}`);
-  return compact([joinDetails(cells), ...detailLines]).join('\n');
+  return compact([summaryLine, phoneNumber, ...detailLines]).join('\n');
 }
 
 function SummaryRow({ row }: { row: PrintoutRow }): ReactNode {

@@ -1,22 +1,21 @@
 import { describeProfile, joinDetails, type VaultRecord } from '@hearthfile/domain';
 
-import { buildTable } from '../buildTable';
 import { STATUS_KEYS } from '../describeAbsence';
 import { getFieldText, listRecordDetails } from '../listRecordDetails';
 import type { CareBlock, Heading, Printout, Row } from '../Printout';
 import type { FormatOptions, ProfileContent } from '../ProfileContent';
-import { filterByType, findLastUpdated, omitFields } from '../selectRecords';
-import { TITLED_TEXT_TABLE } from '../tableLayouts';
+import { filterByType, findLastUpdated } from '../selectRecords';
 import {
   buildAlert,
   buildAllergyBlocks,
   buildContactBlocks,
   buildMedicationBlocks,
+  buildRemainderTable,
   buildVetBlocks,
 } from './careBlocks';
 import { listCareRecords } from './listCareRecords';
 
-export interface EmergencySummary extends Printout {
+interface EmergencySummary extends Printout {
   blocks: CareBlock[];
 }
 
@@ -56,12 +55,10 @@ function buildBackgroundBlocks(
   records: readonly VaultRecord[],
   options: FormatOptions,
 ): CareBlock[] {
-  return BACKGROUND_SECTIONS.flatMap(({ heading, typeCodes }) => {
-    const sectionRecords = filterByType(records, typeCodes)
-      .map((record) => omitFields(record, [...STATUS_KEYS, ...ALERT_KEYS, 'bloodType']))
-      .filter((record) => listRecordDetails(record, options).length > 0);
-    return buildTable(heading, TITLED_TEXT_TABLE, sectionRecords, options);
-  });
+  const omittedKeys = [...STATUS_KEYS, ...ALERT_KEYS, 'bloodType'];
+  return BACKGROUND_SECTIONS.flatMap(({ heading, typeCodes }) =>
+    buildRemainderTable(heading, filterByType(records, typeCodes), omittedKeys, options),
+  );
 }
 
 function describeBloodType(records: readonly VaultRecord[], options: FormatOptions): string | null {

@@ -144,6 +144,27 @@ describe('contacts', () => {
     );
   });
 
+  it('merges a contact and a health care proxy with the same name and number', () => {
+    const records = [
+      buildStoredRecord('emergencyContact', {
+        fullName: 'Ana',
+        phone: '555-0101',
+        relationship: 'Daughter',
+      }),
+      buildStoredRecord('healthcareProxy', {
+        agentName: 'Ana',
+        agentPhone: '555-0101',
+        relationship: 'Daughter',
+        inEffect: 'no',
+      }),
+    ];
+
+    expect(listSectionLines('contacts', records)).toEqual([
+      '# Who to call',
+      'Ana | Daughter · Health care decision-maker | 555-0101 | In effect now: No',
+    ]);
+  });
+
   it('prints a person who may not pick up as an alert', () => {
     const record = buildStoredRecord('pickupAuthorization', {
       ...pickupValues,

@@ -4,10 +4,12 @@ import { partition, sortBy } from 'es-toolkit';
 import { buildRow, buildTable, getTypeHeading } from '../buildTable';
 import { describeAbsentAllergies, describeAbsentMedications } from '../describeAbsence';
 import { groupMedications } from '../groupMedications';
-import type { AlertBlock, CareBlock, Row } from '../Printout';
+import { listRecordDetails } from '../listRecordDetails';
+import type { AlertBlock, CareBlock, Heading, Row } from '../Printout';
 import type { FormatOptions } from '../ProfileContent';
 import { filterByType, omitFields } from '../selectRecords';
 import { ALLERGY_TABLE, CONTACT_TABLE, TITLED_TEXT_TABLE } from '../tableLayouts';
+import { mergeDuplicateContacts } from './mergeDuplicateContacts';
 
 export const CONTACT_TYPE_CODES = [
   'emergencyContact',
@@ -26,6 +28,19 @@ const SEVERITY_ORDER = ['anaphylaxis', 'severe', 'unknown', 'moderate', 'mild'];
 /** Returns no block when `rows` is empty. */
 export function buildAlert(rows: Row[]): AlertBlock[] {
   return rows.length > 0 ? [{ kind: 'alert', rows }] : [];
+}
+
+/** A table of `records` without `omittedKeys`. A record that has no other value gets no row. */
+export function buildRemainderTable(
+  heading: Heading,
+  records: readonly VaultRecord[],
+  omittedKeys: readonly string[],
+  options: FormatOptions,
+): CareBlock[] {
+  const remainders = records
+    .map((record) => omitFields(record, omittedKeys))
+    .filter((record) => listRecordDetails(record, options).length > 0);
+  return buildTable(heading, TITLED_TEXT_TABLE, remainders, options);
 }
 
 function buildAllergyRow(allergy: VaultRecord, options: FormatOptions): Row {
@@ -81,7 +96,7 @@ export function buildContactBlocks(
       CONTACT_TABLE,
       filterByType(records, CONTACT_TYPE_CODES),
       options,
-    ),
+    ).map(mergeDuplicateContacts),
     ...buildTable(getTypeHeading('pickupAuthorization'), CONTACT_TABLE, allowedContacts, options),
     ...buildAlert(disallowed.map((record) => buildPickupWarningRow(record, options))),
   ];

@@ -11,6 +11,7 @@ import {
   buildAllergyBlocks,
   buildContactBlocks,
   buildMedicationBlocks,
+  buildRemainderTable,
   buildVetBlocks,
   CONTACT_TYPE_CODES,
   VET_TYPE_CODES,
@@ -27,6 +28,7 @@ interface GuideSectionDefinition {
   buildBlocks(records: readonly VaultRecord[], options: FormatOptions): CareBlock[];
 }
 
+const ABOUT_PET_TYPE_CODES = ['petDetails', 'petWeight', 'microchip'] as const;
 const OTHER_ROUTINE_TYPE_CODES = [
   'sleepRoutine',
   'personalCare',
@@ -79,6 +81,18 @@ function buildPetFeedingBlocks(
   );
 }
 
+/** The guide's header has the breed and color. */
+function buildAboutPetBlocks(records: readonly VaultRecord[], options: FormatOptions): CareBlock[] {
+  const heading = getTypeHeading('petDetails');
+  const omittedKeys = [...STATUS_KEYS, 'breed', 'colorAndMarkings'];
+  return buildRemainderTable(
+    heading,
+    filterByType(records, ABOUT_PET_TYPE_CODES),
+    omittedKeys,
+    options,
+  );
+}
+
 export const GUIDE_SECTIONS = {
   allergies: { label: 'Allergies', typeCodes: ['allergy'], buildBlocks: buildAllergyBlocks },
   contacts: {
@@ -105,7 +119,11 @@ export const GUIDE_SECTIONS = {
   behavior: defineSection('Behavior and handling', ['petBehavior']),
   health: defineSection('Health', ['condition', 'baselineStatus']),
   aboutPerson: defineSection('About me', ['personalBackground']),
-  aboutPet: defineSection('About this pet', ['petDetails', 'petWeight', 'microchip']),
+  aboutPet: {
+    label: 'About this pet',
+    typeCodes: ABOUT_PET_TYPE_CODES,
+    buildBlocks: buildAboutPetBlocks,
+  },
 } satisfies Record<string, GuideSectionDefinition>;
 
 export type GuideSectionCode = keyof typeof GUIDE_SECTIONS;

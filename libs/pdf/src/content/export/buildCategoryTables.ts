@@ -101,12 +101,13 @@ export function buildCategoryTables(
   return typeCodes.flatMap((typeCode) => {
     const records = filterByTable(selected.records, typeCode);
     const tables = buildTypeTables(typeCode, records, options);
-    // A clinician could take a partial list of allergies or medications for the complete one.
     const isSafetyCritical = typeCode === 'allergy' || typeCode === 'medication';
     const isPartial =
       isSafetyCritical && records.length < filterByTable(allRecords, typeCode).length;
-    return tables.map((table, index) =>
-      isPartial && index === 0 ? { ...table, note: PARTIAL_LIST_NOTE } : table,
-    );
+    return tables.map((table, index) => ({
+      ...table,
+      isSafetyCritical,
+      note: isPartial && index === 0 ? PARTIAL_LIST_NOTE : undefined,
+    }));
   });
 }

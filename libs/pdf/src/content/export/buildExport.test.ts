@@ -122,26 +122,39 @@ describe('a whole profile', () => {
 });
 
 describe('attachments', () => {
-  const secondAllergy = buildStoredRecord('allergy', { allergen: 'Pollen' });
-  const allergies = [allergy, secondAllergy];
   const photo = buildStoredDocument('Test.jpg', allergy.id);
+  const polio = buildStoredRecord('vaccination', { vaccineName: 'Polio' });
+  const measles = buildStoredRecord('vaccination', { vaccineName: 'Measles' });
+  const card = buildStoredDocument('Card.jpg', polio.id);
 
-  it('puts an attachment directly after its record', () => {
-    const content = buildContent(allergies, { documents: [photo] });
+  it('puts an image directly after its record', () => {
+    const content = buildContent([polio, measles], { documents: [card] });
 
-    expect(listExportLines(content, allergies)).toEqual([
-      '# Allergies',
-      'Latex | Severe',
-      '@ Test.jpg',
-      '# Allergies (continued)',
-      'Pollen',
+    expect(listExportLines(content, [polio, measles])).toEqual([
+      '# Vaccinations',
+      'Polio',
+      '@ Card.jpg',
+      '# Vaccinations (continued)',
+      'Measles',
     ]);
   });
 
   it('includes a file once when several rows share it', () => {
-    const content = buildContent(allergies, {
-      documents: [photo, buildStoredDocument('Test.jpg', secondAllergy.id)],
+    const content = buildContent([polio, measles], {
+      documents: [card, buildStoredDocument('Card.jpg', measles.id)],
     });
+
+    expect(listExportLines(content, [polio, measles])).toEqual([
+      '# Vaccinations',
+      'Polio',
+      'Measles',
+      '@ Card.jpg',
+    ]);
+  });
+
+  it('does not interrupt the list of allergies with an image', () => {
+    const allergies = [allergy, buildStoredRecord('allergy', { allergen: 'Pollen' })];
+    const content = buildContent(allergies, { documents: [photo] });
 
     expect(listExportLines(content, allergies)).toEqual([
       '# Allergies',

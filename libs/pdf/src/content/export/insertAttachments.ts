@@ -5,7 +5,7 @@ import type { AttachmentBlock, Block, Row, TableBlock } from '../Printout';
 import type { ProfileContent } from '../ProfileContent';
 
 /** By the id of the record or history event. */
-export type AttachmentIndex = ReadonlyMap<string, AttachmentBlock[]>;
+type AttachmentIndex = ReadonlyMap<string, AttachmentBlock[]>;
 
 function toBlocks(ownerTitle: string, documents: readonly VaultDocument[] = []): AttachmentBlock[] {
   return documents.map((document) => ({ kind: 'attachment', document, ownerTitle }));
@@ -24,32 +24,39 @@ export function indexAttachments({ records, events, documents }: ProfileContent)
   return index;
 }
 
-/**
- * Splits `table` so that attachments directly follow their record. A file that several rows share,
- * such as a vaccination card, appears once, after the last of those rows.
- */
-export function insertAttachments(table: TableBlock, index: AttachmentIndex): Block[] {
+/** A file that several rows share, such as a vaccination card, belongs to the last of those rows. */
+function assignAttachments(
+  rows: readonly Row[],
+  index: AttachmentIndex,
+): Map<Row, AttachmentBlock[]> {
   const listAttachments = (row: Row): AttachmentBlock[] => index.get(row.sourceId) ?? [];
   const lastRowBySha256 = new Map<string, Row>();
-  for (const row of table.rows) {
+  for (const row of rows) {
     for (const { document } of listAttachments(row)) lastRowBySha256.set(document.sha256, row);
   }
+  return new Map(
+    rows.map((row) => [
+      row,
+      listAttachments(row).filter(({ document }) => lastRowBySha256.get(document.sha256) === row),
+    ]),
+  );
+}
 
+/** Splits `table` after each row that has an image, unless it is safety-critical. */
+export function insertAttachments(table: TableBlock, index: AttachmentIndex): Block[] {
+  const { columns, heading, isSafetyCritical } = table;
+  const continuedHeading = { ...heading, text: `${heading.text} (continued)` };
   const blocks: Block[] = [];
   let segment: TableBlock = { ...table, rows: [] };
-  for (const row of table.rows) {
+
+  for (const [row, attachments] of assignAttachments(table.rows, index)) {
+    if (segment.rows.length === 0) blocks.push(segment);
     segment.rows.push(row);
-    const attachments = listAttachments(row).filter(
-      ({ document }) => lastRowBySha256.get(document.sha256) === row,
-    );
-    if (attachments.length > 0) {
-      blocks.push(segment, ...attachments);
-      const heading = table.heading && {
-        ...table.heading,
-        text: `${table.heading.text} (continued)`,
-      };
-      segment = { kind: 'table', heading, columns: table.columns, rows: [] };
-    }
+    blocks.push(...attachments);
+
+    const hasImage = attachments.some(({ document }) => document.mime === 'image/jpeg');
+    if (hasImage && !isSafetyCritical)
+      segment = { kind: 'table', heading: continuedHeading, columns, rows: [] };
   }
-  return segment.rows.length > 0 ? [...blocks, segment] : blocks;
+  return blocks;
 }
