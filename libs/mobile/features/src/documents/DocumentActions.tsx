@@ -55,7 +55,7 @@ export function DocumentActions({ document, sharedName }: DocumentActionsProps):
       {isConfirming && (
         <ConfirmationSheet
           title="Delete this document?"
-          message="The details that you saved stay. You can bring the document back from a restore point."
+          message="The details that you saved stay, and so does its copy in any other record. You can bring the document back from a restore point."
           confirmLabel="Delete document"
           onConfirm={deleteDocument}
           onClose={() => setIsConfirming(false)}

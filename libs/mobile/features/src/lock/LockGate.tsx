@@ -22,7 +22,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
     <>
       {hasEverUnlocked && <Coverable isCovered={isCovered}>{children}</Coverable>}
       {isCovered && (
-        <View style={StyleSheet.absoluteFill}>
+        <View role="dialog" aria-modal aria-label="Locked" style={StyleSheet.absoluteFill}>
           <LockScreen />
         </View>
       )}

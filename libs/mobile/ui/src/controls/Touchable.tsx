@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import {
   Platform,
   Pressable,
@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { IsCoveredContext } from '../overlays/Coverable';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/theme';
 
@@ -19,6 +20,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 export function Touchable({ onPress, style, ...props }: TouchableProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  // A hardware keyboard can reach a control that is out of sight and out of touch.
+  const isCovered = useContext(IsCoveredContext);
   return (
     <Pressable
       role="button"
@@ -31,6 +34,7 @@ export function Touchable({ onPress, style, ...props }: TouchableProps): ReactNo
         props.disabled && styles.disabled,
       ]}
       {...props}
+      disabled={props.disabled || isCovered}
     />
   );
 }

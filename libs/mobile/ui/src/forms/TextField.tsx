@@ -1,7 +1,8 @@
-import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, useContext, useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { MAX_FONT_SCALES } from '../content/Text';
+import { IsCoveredContext } from '../overlays/Coverable';
 import { useTheme } from '../theme/theme';
 import { Field, type FieldHandle, type FieldProps } from './Field';
 import { useInputStyles } from './useInputStyles';
@@ -38,6 +39,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useInputStyles();
   const { colors, colorScheme } = useTheme();
+  const isCovered = useContext(IsCoveredContext);
   const fieldRef = useRef<FieldHandle>(null);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -74,6 +76,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? warning}
           value={value}
+          readOnly={isCovered}
           placeholder={placeholder}
           placeholderTextColor={colors.textMuted}
           autoComplete="off"

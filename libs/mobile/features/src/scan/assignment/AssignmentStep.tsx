@@ -49,7 +49,13 @@ export function AssignmentStep({ navigation }: ScanStepProps<'Assignment'>): Rea
   return (
     <TaskScreen
       title="New scan"
-      footer={<Button label="Review details" isDisabled={!existingRecords} onPress={startReview} />}
+      footer={
+        <Button
+          label={profile ? 'Review details' : 'Choose whose it is'}
+          isDisabled={!existingRecords}
+          onPress={startReview}
+        />
+      }
     >
       <FormScrollView>
         <ScannedFiles />
