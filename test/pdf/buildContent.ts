@@ -37,6 +37,7 @@ export function buildStoredRecord(
     ...TIMESTAMPS,
     id: randomUUID(),
     documentCount: 0,
+    reminderState: null,
     ...overrides,
   };
 }

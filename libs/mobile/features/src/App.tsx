@@ -9,6 +9,7 @@ import { AppThemeProvider } from './app/AppThemeProvider';
 import { VaultProvider } from './app/VaultProvider';
 import { LockGate } from './lock/LockGate';
 import { RootNavigator } from './navigation/RootNavigator';
+import { NotificationSyncRunner } from './reminders/NotificationSyncRunner';
 
 interface AppProps {
   services: DeviceServices;
@@ -38,6 +39,7 @@ function UnlockedApp(): ReactNode {
   return (
     <ToastHost>
       <VaultProvider>
+        <NotificationSyncRunner />
         <SheetHost>
           <RootNavigator />
         </SheetHost>

@@ -1,3 +1,5 @@
+import { updateSearchIndex } from '../search/updateSearchIndex';
+import { selectVaultRows } from '../snapshot/selectVaultRows';
 import { VaultOpenError } from '../VaultOpenError';
 import type { Database } from './Database';
 import { createEntityTables } from './migrations/001-entities';
@@ -30,5 +32,7 @@ export async function migrateSchema(database: Database): Promise<void> {
       `PRAGMA user_version = ${SCHEMA_VERSION}`,
     ];
     await connection.executeBatch(statements.map((sql) => ({ sql })));
+    // The index holds catalog labels too, so a release that changes them adds an empty migration.
+    await updateSearchIndex(connection, await selectVaultRows(connection));
   });
 }

@@ -9,6 +9,7 @@ import { type RecordInput, writeRecord } from './writeRecord';
 
 export interface RecordSummary extends VaultRecord {
   documentCount: number;
+  reminderState: Reminder['state'] | null;
 }
 
 export interface RecordDetail {
@@ -43,7 +44,8 @@ export interface RecordRepository {
 function buildSummaryQuery(condition: string): string {
   return `
     SELECT *,
-      (SELECT count(*) FROM documents WHERE recordId = records.id AND deletedAt IS NULL) AS documentCount
+      (SELECT count(*) FROM documents WHERE recordId = records.id AND deletedAt IS NULL) AS documentCount,
+      (SELECT state FROM reminders WHERE recordId = records.id) AS reminderState
     FROM records
     WHERE profileId = ?1 AND deletedAt IS NULL AND (${condition})
     ORDER BY createdAt, rowid`;

@@ -98,7 +98,7 @@ describe('a sensitive value in other text', () => {
     await saveRecord({ attachments: [buildDocument('scan', { fileName: 'Copy B00055421.jpg' })] });
 
     expect(formatSearchResults(await vault.search.searchVault('copy'))).toMatchObject([
-      { title: '[Copy] •••• 5421.jpg' },
+      { title: 'Passport · [Copy] •••• 5421.jpg' },
     ]);
   });
 

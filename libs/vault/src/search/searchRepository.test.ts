@@ -158,7 +158,9 @@ describe('searched text', () => {
 
   it('includes file names', async () => {
     await saveRecord({
-      attachments: [buildDocument('scan', { fileName: 'Discharge summary.pdf' })],
+      attachments: [
+        buildDocument('scan', { fileName: 'Discharge summary.pdf', mime: 'application/pdf' }),
+      ],
     });
 
     expect(await searchTitles('summary')).toEqual(['Discharge [summary].pdf']);
@@ -171,7 +173,7 @@ describe('searched text', () => {
 
     expect(await searchVault('lakeside')).toEqual([
       {
-        title: 'Scan.jpg',
+        title: 'Passport · Scan.jpg',
         snippet:
           'In the document: …to the ward at [Lakeside] on Oct 7. The patient rested. The patient rested. The patient rested.…',
       },

@@ -1,13 +1,12 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
 import type { Connection } from '../database/Database';
-import { selectRowsByIds } from '../database/selectRows';
 import type { VaultContext } from '../repositories/VaultContext';
 import { buildSearchResult, type SearchResult } from './buildSearchResult';
 import { createMasker, type Masker } from './createMasker';
-import { listSearchItems, type SearchItem } from './listSearchItems';
 import { parseQuery } from './parseQuery';
 import { rankEntities } from './rankEntities';
+import { selectSearchItems } from './selectSearchItems';
 import { selectSensitiveValues } from './sensitiveValues';
 
 /** About three screens. Building the snippets is most of the cost of a search. */
@@ -23,19 +22,6 @@ export interface SearchResults {
 export interface SearchRepository {
   /** Finds the entities that have every word of `query`, which is plain text. */
   searchVault(query: string, limit?: number): Promise<SearchResults>;
-}
-
-async function selectSearchItems(
-  connection: Connection,
-  entityIds: readonly string[],
-): Promise<SearchItem[]> {
-  const items = listSearchItems({
-    profiles: await selectRowsByIds(connection, 'profiles', entityIds),
-    records: await selectRowsByIds(connection, 'records', entityIds),
-    historyEvents: await selectRowsByIds(connection, 'historyEvents', entityIds),
-    documents: await selectRowsByIds(connection, 'documents', entityIds),
-  });
-  return sortBy(items, [({ target }) => entityIds.indexOf(target.id)]);
 }
 
 export function createSearchRepository({ database }: VaultContext): SearchRepository {

@@ -6,26 +6,25 @@ import { View } from 'react-native';
 import { useToday } from '../app/useToday';
 import { useVaultQuery } from '../app/vaultQueries';
 import type { ScreenProps } from '../navigation/routes';
-import { useOpenPage } from '../navigation/useOpenPage';
 import { FallbackPage, Page } from '../shared/Page';
 import { describeDocument, getDocumentTitle } from './describeDocument';
 import { DocumentActions } from './DocumentActions';
 import { OriginalView } from './OriginalView';
+import { useOwnerAction } from './useOwnerAction';
 
 export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>): ReactNode {
   const { documentId } = route.params;
   const styles = useStyles();
   const today = useToday();
-  const openPage = useOpenPage();
   const query = useVaultQuery(['document', documentId], async (vault) => {
     const document = await vault.documents.getDocument(documentId);
     const profile = document && (await vault.profiles.getProfile(document.profileId));
     return document && profile && { document, profile };
   });
+  const ownerAction = useOwnerAction(query.data?.document);
   if (!query.data) return <FallbackPage query={query} />;
 
   const { document, profile } = query.data;
-  const { recordId } = document;
   const title = getDocumentTitle(document);
   return (
     <Page
@@ -33,15 +32,7 @@ export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>): 
       actions={
         <DocumentActions document={document} sharedName={`${getShortName(profile)} - ${title}`} />
       }
-      footer={
-        recordId !== null && (
-          <Button
-            variant="secondary"
-            label="Open record"
-            onPress={() => openPage('Record', { recordId })}
-          />
-        )
-      }
+      footer={ownerAction && <Button variant="secondary" {...ownerAction} />}
     >
       <View style={styles.title}>
         <ScreenTitle

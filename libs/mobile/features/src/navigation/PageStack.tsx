@@ -6,8 +6,10 @@ import { ProfileScreen } from '../profiles/ProfileScreen';
 import { CategoryScreen } from '../records/CategoryScreen';
 import { ChangeHistoryScreen } from '../records/ChangeHistoryScreen';
 import { RecordScreen } from '../records/detail/RecordScreen';
+import { DismissedRemindersScreen } from '../reminders/DismissedRemindersScreen';
 import { DataProtectionScreen } from '../settings/DataProtectionScreen';
 import { HiddenSectionsScreen } from '../settings/HiddenSectionsScreen';
+import { TimelineScreen } from '../timeline/TimelineScreen';
 import { type PageParamList, STACK_OPTIONS } from './routes';
 
 const Stack = createNativeStackNavigator<PageParamList>();
@@ -20,6 +22,8 @@ export function PageStack({ rootScreen }: { rootScreen: ComponentType }): ReactN
       <Stack.Screen name="Category" component={CategoryScreen} />
       <Stack.Screen name="Record" component={RecordScreen} />
       <Stack.Screen name="ChangeHistory" component={ChangeHistoryScreen} />
+      <Stack.Screen name="Timeline" component={TimelineScreen} />
+      <Stack.Screen name="DismissedReminders" component={DismissedRemindersScreen} />
       <Stack.Screen name="DocumentVault" component={DocumentVaultScreen} />
       <Stack.Screen name="HiddenSections" component={HiddenSectionsScreen} />
       <Stack.Screen name="DataProtection" component={DataProtectionScreen} />

@@ -16,6 +16,7 @@ import { EditRecordScreen } from '../records/editor/EditRecordScreen';
 import { NewRecordScreen } from '../records/editor/NewRecordScreen';
 import { RecordTypePickerScreen } from '../records/RecordTypePickerScreen';
 import { ScanFlowScreen } from '../scan/ScanFlowScreen';
+import { EventEditorScreen } from '../timeline/EventEditorScreen';
 import { type RootParamList, STACK_OPTIONS } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="RecordTypePicker" component={RecordTypePickerScreen} />
         <Stack.Screen name="NewRecord" component={NewRecordScreen} />
         <Stack.Screen name="EditRecord" component={EditRecordScreen} />
+        <Stack.Screen name="EventEditor" component={EventEditorScreen} />
         <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="ShareRecord" component={ShareRecordScreen} />

@@ -7,7 +7,13 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-export const TAB_NAMES = ['HomeTab', 'ScanTab', 'SettingsTab'] as const;
+export const TAB_NAMES = [
+  'HomeTab',
+  'SearchTab',
+  'ScanTab',
+  'RemindersTab',
+  'SettingsTab',
+] as const;
 
 export type TabName = (typeof TAB_NAMES)[number];
 
@@ -18,6 +24,8 @@ export type PageParamList = {
   Category: { profileId: string; category: CategoryCode };
   Record: { recordId: string };
   ChangeHistory: { recordId: string };
+  Timeline: { profileId: string };
+  DismissedReminders: undefined;
   DocumentVault: undefined;
   HiddenSections: undefined;
   DataProtection: undefined;
@@ -33,6 +41,7 @@ export type RootParamList = {
   RecordTypePicker: { profileId: string; category?: CategoryCode };
   NewRecord: { profileId: string; typeCode: string };
   EditRecord: { recordId: string };
+  EventEditor: { profileId: string; eventId?: string };
   DocumentViewer: { documentId: string };
   Export: { profileId: string };
   ShareRecord: { recordId: string };

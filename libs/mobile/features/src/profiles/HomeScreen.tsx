@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 
 import { DocumentVaultRow } from '../documents/DocumentVaultRow';
 import { useAppNavigation } from '../navigation/routes';
+import { AttentionRow } from '../reminders/AttentionRow';
+import { useDueReminders } from '../reminders/useReminders';
 import { FallbackPage, Page } from '../shared/Page';
 import { FamilyIllustration } from './FamilyIllustration';
 import { ProfileGrid } from './ProfileGrid';
@@ -18,6 +20,7 @@ const GROUP_TITLES = { person: 'People', pet: 'Pets', home: 'Home' } satisfies R
 export function HomeScreen(): ReactNode {
   const navigation = useAppNavigation();
   const query = useProfiles();
+  const dueReminders = useDueReminders();
   if (!query.data) return <FallbackPage query={query} tabTitle="Home" />;
 
   const profiles = query.data;
@@ -40,6 +43,9 @@ export function HomeScreen(): ReactNode {
           />
         ) : (
           <Card>
+            {dueReminders[0] && (
+              <AttentionRow dueCount={dueReminders.length} earliestReminder={dueReminders[0]} />
+            )}
             <DocumentVaultRow />
           </Card>
         )}

@@ -14,6 +14,7 @@ import { View } from 'react-native';
 
 import { useToday } from '../app/useToday';
 import { useAppNavigation } from '../navigation/routes';
+import { DueBadge } from '../reminders/DueBadge';
 import { ProfileAvatar } from './ProfileAvatar';
 
 interface ProfileGridProps {
@@ -53,6 +54,7 @@ function ProfileTile({ profile }: { profile: ProfileSummary }): ReactNode {
     >
       <View style={styles.tileHeader}>
         <ProfileAvatar profile={profile} size="grid" />
+        <DueBadge profileId={profile.id} />
       </View>
       <Text weight="semibold">{profile.name}</Text>
       <Text variant="caption" color="textMuted">

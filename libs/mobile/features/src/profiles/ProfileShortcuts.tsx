@@ -2,6 +2,7 @@ import type { ColorRole } from '@hearthfile/design-tokens';
 import type { Profile } from '@hearthfile/domain';
 import { type Action, createStyles, Icon, Text, TouchableCard, useTheme } from '@hearthfile/ui';
 import { compact } from 'es-toolkit';
+import Activity from 'lucide-react-native/icons/activity';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import Siren from 'lucide-react-native/icons/siren';
@@ -27,6 +28,7 @@ function useShortcuts({ id: profileId, kind }: Profile): Shortcut[] {
       color: 'danger',
       onPress: () => navigate('EmergencySummary', { profileId }),
     },
+    { label: 'Timeline', icon: Activity, onPress: () => navigate('Timeline', { profileId }) },
     { label: 'Share', icon: Share, onPress: () => navigate('Export', { profileId }) },
     isPersonOrPet && {
       label: 'Print guide',

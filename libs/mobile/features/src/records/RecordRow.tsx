@@ -22,7 +22,7 @@ interface RecordRowProps {
 export function RecordRow({ record, today }: RecordRowProps): ReactNode {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
-  const badge = getRecordBadge(record, today);
+  const badge = getRecordBadge(record, today, record.reminderState);
   const isInactive = getRecordStatus(record, today)?.isInactive;
   return (
     <Row

@@ -10,3 +10,13 @@ it.each([
 
   expect(getRecordBadge(record, '2027-01-09')).toMatchObject(expected);
 });
+
+it('does not color the expiry of a record whose reminder is dismissed', () => {
+  const record = { typeCode: 'passport', values: {}, expiresOn: '2027-01-03', reminderDays: 30 };
+
+  expect(getRecordBadge(record, '2027-01-09', 'dismissed')).toEqual({
+    tone: 'neutral',
+    label: 'Expired 6 days ago',
+    shortLabel: null,
+  });
+});

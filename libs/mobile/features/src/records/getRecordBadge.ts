@@ -4,6 +4,7 @@ import {
   getRecordType,
   getReminderUrgency,
   type IsoDate,
+  type Reminder,
   type VaultRecord,
 } from '@hearthfile/domain';
 import type { Tone } from '@hearthfile/ui';
@@ -20,7 +21,11 @@ interface RecordBadge {
 const SHORT_URGENCY_LABELS = { overdue: 'Overdue', dueNow: 'Due', upcoming: null };
 
 /** A stopped record has no due date; otherwise a due date outranks the status. */
-export function getRecordBadge(record: VaultRecord, today: IsoDate): RecordBadge | null {
+export function getRecordBadge(
+  record: VaultRecord,
+  today: IsoDate,
+  reminderState?: Reminder['state'] | null,
+): RecordBadge | null {
   const { expiresOn, reminderDays, typeCode } = record;
   const status = getRecordStatus(record, today);
   const statusBadge = status && {
@@ -30,7 +35,11 @@ export function getRecordBadge(record: VaultRecord, today: IsoDate): RecordBadge
   };
   if (!expiresOn || status?.isInactive) return statusBadge;
 
-  const urgency = getReminderUrgency({ expiresOn, reminderDays }, today);
+  // A dismissed reminder makes the expiry as unobtrusive as a distant one.
+  const urgency =
+    reminderState === 'dismissed'
+      ? 'upcoming'
+      : getReminderUrgency({ expiresOn, reminderDays }, today);
   if (statusBadge && urgency === 'upcoming') return statusBadge;
   return {
     tone: URGENCY_TONES[urgency],

@@ -15,6 +15,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   autoFocus?: boolean;
+  maxLength?: number;
   onChange: (value: string) => void;
 }
 

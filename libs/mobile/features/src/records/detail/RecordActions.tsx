@@ -7,15 +7,10 @@ import { type ReactNode, useState } from 'react';
 
 import { useAppNavigation } from '../../navigation/routes';
 import { useProfiles } from '../../profiles/useProfiles';
+import { describeDeletion } from '../../shared/describeDeletion';
 import { useDeletion } from '../../shared/useDeletion';
 import type { LoadedRecord } from '../useRecord';
 import { TransferSheet } from './TransferSheet';
-
-function describeDeletion(documentCount: number): string {
-  const recovery = 'You can bring it back from a restore point.';
-  if (documentCount === 0) return recovery;
-  return `${documentCount === 1 ? 'Its document goes' : `Its ${documentCount} documents go`} with it. ${recovery}`;
-}
 
 export function RecordActions({ record, recordType, profile, documents }: LoadedRecord): ReactNode {
   const navigation = useAppNavigation();

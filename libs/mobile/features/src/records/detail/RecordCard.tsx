@@ -29,10 +29,11 @@ export function RecordCard({
   record,
   recordType,
   profile,
+  reminder,
   identifier,
 }: RecordCardProps): ReactNode {
   const styles = useStyles();
-  const badge = getRecordBadge(record, useToday());
+  const badge = getRecordBadge(record, useToday(), reminder?.state);
   const icon = CATALOG_ICONS[recordType.icon];
   const title = getRecordTitle(record);
   const [headline, caption] = [title, getRecordSubtitle(record)].filter(

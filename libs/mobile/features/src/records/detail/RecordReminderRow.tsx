@@ -3,6 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 
 import { useVaultMutation } from '../../app/vaultQueries';
+import { useReminderDismissal } from '../../reminders/useReminderDismissal';
 import { LeadTimeRow } from '../LeadTimeRow';
 import type { LoadedRecord } from '../useRecord';
 
@@ -15,16 +16,20 @@ export function RecordReminderRow({
   const { mutate: saveLeadTime } = useVaultMutation((vault, reminderDays: number) =>
     vault.records.saveRecord({ ...record, reminderDays, attachments: documents }),
   );
-  const { mutate: restoreReminder } = useVaultMutation((vault) =>
-    vault.reminders.setDismissed(record.id, false),
-  );
+  const { restoreReminder } = useReminderDismissal();
 
   if (reminder?.state === 'dismissed') {
     return (
       <Row
         icon={BellOff}
         title="Reminder dismissed"
-        action={<TextButton label="Turn on" variant="secondary" onPress={restoreReminder} />}
+        action={
+          <TextButton
+            label="Turn on"
+            variant="secondary"
+            onPress={() => restoreReminder(record.id)}
+          />
+        }
       />
     );
   }

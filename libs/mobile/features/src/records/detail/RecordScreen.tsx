@@ -5,6 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
+import { DismissReminderRow } from '../../reminders/DismissReminderRow';
 import { FallbackPage, Page } from '../../shared/Page';
 import { LabeledValue } from '../LabeledValue';
 import { useRecord } from '../useRecord';
@@ -19,7 +20,7 @@ export function RecordScreen({ route, navigation }: ScreenProps<'Record'>): Reac
   const query = useRecord(recordId);
   if (!query.data) return <FallbackPage query={query} />;
 
-  const { record, recordType, revisions } = query.data;
+  const { record, recordType, revisions, reminder } = query.data;
   const filledFields = listFilledFields(record);
   const identifier = filledFields.find(({ field }) => field.isSensitive);
   const details = filledFields.filter((filledField) => filledField !== identifier);
@@ -56,6 +57,7 @@ export function RecordScreen({ route, navigation }: ScreenProps<'Record'>): Reac
         )}
         <Card>
           {record.expiresOn !== null && <RecordReminderRow {...query.data} />}
+          {reminder && reminder.state !== 'dismissed' && <DismissReminderRow recordId={recordId} />}
           <Row
             icon={History}
             title="Change history"
