@@ -1,8 +1,8 @@
 import { BackupService, type BackupStatus, type HiddenCategoriesSetting } from '@hearthfile/backup';
-import type { CategoryCode } from '@hearthfile/domain';
 import { openVault, type Vault } from '@hearthfile/vault';
 
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from '../createTestPhone';
+import { createHiddenCategoriesSetting } from './createHiddenCategoriesSetting';
 
 /** A phone with an open vault and a backup service whose schedule is not started. */
 export interface BackupPhone extends TestPhone {
@@ -10,22 +10,6 @@ export interface BackupPhone extends TestPhone {
   backup: BackupService;
   settings: HiddenCategoriesSetting;
   getStatus(): BackupStatus;
-}
-
-function createHiddenCategoriesSetting(): HiddenCategoriesSetting {
-  let hiddenCategories: CategoryCode[] = [];
-  const listeners = new Set<() => void>();
-  return {
-    getHiddenCategories: () => hiddenCategories,
-    async setHiddenCategories(categories) {
-      hiddenCategories = categories;
-      listeners.forEach((listener) => listener());
-    },
-    subscribeToChanges(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
 }
 
 /** Opens the vault anew, as after a kill: only what was stored survives. */

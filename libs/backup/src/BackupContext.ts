@@ -13,7 +13,7 @@ export type BackupServices = Pick<
 /** The one setting that a backup includes. It is stored outside the vault's database. */
 export interface HiddenCategoriesSetting {
   getHiddenCategories(): CategoryCode[];
-  setHiddenCategories(hiddenCategories: CategoryCode[]): Promise<void>;
+  setHiddenCategories(hiddenCategories: CategoryCode[]): void;
   /** Returns the function that unsubscribes. */
   subscribeToChanges(listener: () => void): () => void;
 }

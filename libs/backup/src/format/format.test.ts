@@ -89,7 +89,7 @@ it('puts no name, value, id, hash or document byte in the names or contents of i
   await phone.vault.events.saveEvent(
     buildEvent(phone.profileId, { notes: 'Slipped on the stairs' }),
   );
-  await phone.settings.setHiddenCategories(['school']);
+  phone.settings.setHiddenCategories(['school']);
   await createPoint(phone);
 
   const driveBytes = Buffer.concat(

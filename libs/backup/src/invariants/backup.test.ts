@@ -172,7 +172,7 @@ describe('invariant 5: no change is forgotten', () => {
   it('backs up a change of the hidden categories after a kill', async () => {
     const phone = await createFamilyPhone();
     await createPoint(phone);
-    await phone.settings.setHiddenCategories(['school']);
+    phone.settings.setHiddenCategories(['school']);
     const relaunchedPhone = await launchApp(phone);
 
     await relaunchedPhone.backup.resumeBackup();
@@ -243,7 +243,7 @@ describe('invariant 6: idle triggers do not evict history', () => {
 
   it('does not back up a vault that never held anything', async () => {
     const phone = await createBackupPhone();
-    await phone.settings.setHiddenCategories(['school']);
+    phone.settings.setHiddenCategories(['school']);
 
     await phone.backup.backUpNow();
 

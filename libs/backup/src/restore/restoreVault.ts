@@ -31,8 +31,8 @@ export async function restoreVault(
   const isBackupRequired = !isVaultEmpty && !options.canProceedWithoutBackup;
   await vault.restores.replaceRows(omitDocuments(point.rows, skippedSha256s), { isBackupRequired });
 
+  settings.setHiddenCategories(point.hiddenCategories);
   try {
-    await settings.setHiddenCategories(point.hiddenCategories);
     await vault.backupState.updateState(({ corruptPointIds }) => ({
       hasCompletedRestore: true,
       corruptPointIds:

@@ -45,7 +45,7 @@ describe('the schedule', () => {
 
   it('backs up 60 s after a category is hidden', async () => {
     const phone = await createStartedPhone();
-    await phone.settings.setHiddenCategories(['school']);
+    phone.settings.setHiddenCategories(['school']);
 
     await advanceSeconds(phone, 60);
 

@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppRuntimeProvider } from './app/AppRuntime';
 import { AppThemeProvider } from './app/AppThemeProvider';
 import { VaultProvider } from './app/VaultProvider';
+import { BackupProvider } from './backup/BackupProvider';
 import { LockGate } from './lock/LockGate';
 import { RootNavigator } from './navigation/RootNavigator';
 import { NotificationSyncRunner } from './reminders/NotificationSyncRunner';
@@ -40,9 +41,11 @@ function UnlockedApp(): ReactNode {
     <ToastHost>
       <VaultProvider>
         <NotificationSyncRunner />
-        <SheetHost>
-          <RootNavigator />
-        </SheetHost>
+        <BackupProvider>
+          <SheetHost>
+            <RootNavigator />
+          </SheetHost>
+        </BackupProvider>
       </VaultProvider>
     </ToastHost>
   );

@@ -1,7 +1,6 @@
 export type { BackupFile, LocalPoint, PointHeader, SavedShard } from './backupPointRepository';
 export type { BackupFailure, BackupState } from './backupStateRepository';
 export { buildItemTree, findParent, type VaultItem } from './itemTree';
-export { expandSelection } from './planRecovery';
 export type { RecoverableItem } from './recoverableItems';
 export type { ContentDigest, ShardDigest, Snapshot, VaultCounts } from './snapshotRepository';
 export {

@@ -8,7 +8,7 @@ import type { SnapshotRows } from './snapshotRows';
 type ItemTree = ReadonlyMap<string, VaultItem>;
 
 /** `itemIds`, and the children that return with them. */
-export function expandSelection(
+function expandSelection(
   items: readonly RecoverableItem[],
   itemIds: Iterable<string>,
 ): Set<string> {

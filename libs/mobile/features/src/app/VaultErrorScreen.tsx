@@ -3,6 +3,8 @@ import { VaultOpenError, type VaultOpenErrorCode } from '@hearthfile/vault';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 
+import { ReplaceVaultButton } from '../backup/ReplaceVaultButton';
+
 const MESSAGES = {
   keyUnavailable:
     'This phone can’t find the key to your vault right now. Nothing has been changed.',
@@ -18,8 +20,16 @@ interface VaultErrorScreenProps {
 
 export function VaultErrorScreen({ error, onRetry }: VaultErrorScreenProps): ReactNode {
   const code = error instanceof VaultOpenError ? error.code : 'unknown';
+  const canRestore = code === 'keyUnavailable' || code === 'databaseUnreadable';
   return (
-    <Screen footer={<Button label="Try again" onPress={onRetry} />}>
+    <Screen
+      footer={
+        <>
+          <Button label="Try again" onPress={onRetry} />
+          {canRestore && <ReplaceVaultButton onArchive={onRetry} />}
+        </>
+      }
+    >
       <ScreenScrollView>
         <EmptyState
           icon={ShieldAlert}

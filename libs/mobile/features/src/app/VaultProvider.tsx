@@ -1,4 +1,4 @@
-import { Screen } from '@hearthfile/ui';
+import { Screen, SheetHost } from '@hearthfile/ui';
 import { openVault } from '@hearthfile/vault';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -17,7 +17,13 @@ export function VaultProvider({ children }: { children: ReactNode }): ReactNode 
   } = useQuery({ queryKey: ['openVault'], queryFn: () => openVault(services), gcTime: Infinity });
   useVaultInvalidation(vault);
 
-  if (error) return <VaultErrorScreen error={error} onRetry={() => void refetch()} />;
+  if (error) {
+    return (
+      <SheetHost>
+        <VaultErrorScreen error={error} onRetry={() => void refetch()} />
+      </SheetHost>
+    );
+  }
   if (!vault) return <Screen>{null}</Screen>;
   return <VaultContext value={vault}>{children}</VaultContext>;
 }

@@ -1,13 +1,15 @@
-import { formatCount } from '@hearthfile/domain';
+import { formatCount, joinDetails } from '@hearthfile/domain';
 import { IconTile, Row } from '@hearthfile/ui';
 import Files from 'lucide-react-native/icons/files';
 import type { ReactNode } from 'react';
 
 import { useVaultQuery } from '../app/vaultQueries';
+import { useStatusTexts } from '../backup/status/useStatusTexts';
 import { useAppNavigation } from '../navigation/routes';
 
 export function DocumentVaultRow(): ReactNode {
   const navigation = useAppNavigation();
+  const backupStatus = useStatusTexts();
   const { data: documentCount } = useVaultQuery(['documentCount'], (vault) =>
     vault.documents.countDocuments(),
   );
@@ -15,7 +17,10 @@ export function DocumentVaultRow(): ReactNode {
     <Row
       leading={<IconTile icon={Files} palette="accent" />}
       title="Document vault"
-      subtitle={documentCount !== undefined && formatCount(documentCount, 'document')}
+      subtitle={
+        documentCount !== undefined &&
+        joinDetails([formatCount(documentCount, 'document'), backupStatus.title])
+      }
       onPress={() => navigation.navigate('DocumentVault')}
     />
   );

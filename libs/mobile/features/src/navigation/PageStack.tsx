@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 
+import { RecoveryCodeScreen } from '../backup/key/RecoveryCodeScreen';
+import { RestorePointsScreen } from '../backup/points/RestorePointsScreen';
 import { DocumentVaultScreen } from '../documents/DocumentVaultScreen';
 import { ProfileScreen } from '../profiles/ProfileScreen';
 import { CategoryScreen } from '../records/CategoryScreen';
@@ -27,6 +29,8 @@ export function PageStack({ rootScreen }: { rootScreen: ComponentType }): ReactN
       <Stack.Screen name="DocumentVault" component={DocumentVaultScreen} />
       <Stack.Screen name="HiddenSections" component={HiddenSectionsScreen} />
       <Stack.Screen name="DataProtection" component={DataProtectionScreen} />
+      <Stack.Screen name="RestorePoints" component={RestorePointsScreen} />
+      <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
     </Stack.Navigator>
   );
 }

@@ -4,6 +4,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 
 import { useSetting } from '../app/AppRuntime';
+import { DeletedItemsScreen } from '../backup/deletedItems/DeletedItemsScreen';
+import { RestorePointsScreen } from '../backup/points/RestorePointsScreen';
+import { RestoreScreen } from '../backup/restore/RestoreScreen';
 import { DocumentViewerScreen } from '../documents/DocumentViewerScreen';
 import { ExportScreen } from '../export/ExportScreen';
 import { PdfPreviewScreen } from '../export/preview/PdfPreviewScreen';
@@ -45,6 +48,12 @@ export function RootNavigator(): ReactNode {
         ) : (
           <Stack.Screen name="FirstRun" component={FirstRunScreen} />
         )}
+        {/* A new key closes these screens when a restore completes the first run. */}
+        <Stack.Group navigationKey={isFirstRunComplete ? 'tabs' : 'firstRun'}>
+          <Stack.Screen name="FirstRunRestorePoints" component={RestorePointsScreen} />
+          <Stack.Screen name="Restore" component={RestoreScreen} />
+          <Stack.Screen name="DeletedItems" component={DeletedItemsScreen} />
+        </Stack.Group>
         <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
         <Stack.Screen name="RecordTypePicker" component={RecordTypePickerScreen} />
         <Stack.Screen name="NewRecord" component={NewRecordScreen} />

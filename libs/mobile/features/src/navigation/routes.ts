@@ -29,6 +29,8 @@ export type PageParamList = {
   DocumentVault: undefined;
   HiddenSections: undefined;
   DataProtection: undefined;
+  RestorePoints: undefined;
+  RecoveryCode: undefined;
 };
 
 export type TabParamList = Record<TabName, NavigatorScreenParams<PageParamList> | undefined>;
@@ -36,6 +38,9 @@ export type TabParamList = Record<TabName, NavigatorScreenParams<PageParamList> 
 /** Root screens cover the tab bar. */
 export type RootParamList = {
   FirstRun: undefined;
+  FirstRunRestorePoints: undefined;
+  Restore: { pointId: string };
+  DeletedItems: { pointId: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ProfileEditor: { profileId?: string };
   RecordTypePicker: { profileId: string; category?: CategoryCode };

@@ -1,11 +1,4 @@
-import {
-  AppMark,
-  Button,
-  createStyles,
-  Screen,
-  ScreenScrollView,
-  ScreenTitle,
-} from '@hearthfile/ui';
+import { AppMark, Card, createStyles, Screen, ScreenScrollView, ScreenTitle } from '@hearthfile/ui';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Lock from 'lucide-react-native/icons/lock';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -13,15 +6,20 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useSetting } from '../app/AppRuntime';
+import { FirstRunActions } from '../backup/FirstRunActions';
+import { RestoreOfferRow } from '../backup/RestoreOfferRow';
+import { useBackupStatus, useDriveName } from '../backup/useBackup';
 import { useLockMethod } from '../lock/useLockMethod';
 import { FeatureRow } from '../shared/FeatureRow';
 
 export function FirstRunScreen(): ReactNode {
   const styles = useStyles();
   const lockMethod = useLockMethod();
+  const driveName = useDriveName();
+  const restoreOffer = useBackupStatus((status) => status.restoreOffer);
   const [, setIsFirstRunComplete] = useSetting('isFirstRunComplete');
   return (
-    <Screen footer={<Button label="Get started" onPress={() => setIsFirstRunComplete(true)} />}>
+    <Screen footer={<FirstRunActions onStart={() => setIsFirstRunComplete(true)} />}>
       <ScreenScrollView>
         <View style={styles.heading}>
           <AppMark size={64} />
@@ -43,8 +41,13 @@ export function FirstRunScreen(): ReactNode {
           icon={CloudCheck}
           palette="accent"
           title="Backed up for you"
-          description="Encrypted here, then saved to your own cloud drive."
+          description={`Encrypted here, then saved to your own ${driveName}.`}
         />
+        {restoreOffer && (
+          <Card>
+            <RestoreOfferRow offer={restoreOffer} />
+          </Card>
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { Card, EmptyState, IconButton, ScreenScrollView, ScreenTitle } from '@he
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
+import { BackupNotices } from '../backup/BackupNotices';
 import { DocumentVaultRow } from '../documents/DocumentVaultRow';
 import { useAppNavigation } from '../navigation/routes';
 import { AttentionRow } from '../reminders/AttentionRow';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactNode {
     >
       <ScreenScrollView>
         <ScreenTitle variant="display" title="Home" />
+        <BackupNotices />
         {profiles.length === 0 ? (
           <EmptyState
             illustration={<FamilyIllustration />}

@@ -15,6 +15,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { useSetting } from '../app/AppRuntime';
+import { BackupSettings } from '../backup/BackupSettings';
 import { useLockMethod } from '../lock/useLockMethod';
 import { useAppNavigation } from '../navigation/routes';
 import { Page } from '../shared/Page';
@@ -37,6 +38,7 @@ export function SettingsScreen(): ReactNode {
     <Page name="Settings">
       <ScreenScrollView>
         <ScreenTitle variant="display" title="Settings" />
+        <BackupSettings />
         <Section title="Security">
           <Card>
             <Row

@@ -12,6 +12,7 @@ const INPUT_PROPS_BY_KIND = {
   text: { autoCorrect: false },
   name: { autoCorrect: false, autoCapitalize: 'words' },
   identifier: { autoCorrect: false, autoCapitalize: 'none' },
+  code: { autoCorrect: false, autoCapitalize: 'characters', multiline: true, scrollEnabled: false },
   email: { autoCorrect: false, autoCapitalize: 'none', inputMode: 'email' },
   phone: { inputMode: 'tel' },
   decimal: { inputMode: 'decimal' },
@@ -85,7 +86,7 @@ export function TextField({
           onChangeText={onChange}
           onFocus={handleFocus}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, kind === 'multiline' && styles.multiline]}
+          style={[styles.input, 'multiline' in INPUT_PROPS_BY_KIND[kind] && styles.multiline]}
         />
       </View>
     </Field>

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { useVaultMutation } from '../app/vaultQueries';
+import { useAppNavigation } from '../navigation/routes';
+import { RecoveryCodeSuggestion } from './key/RecoveryCodeSuggestion';
+import { UnsavedKeyBanner } from './key/UnsavedKeyBanner';
+import { RestoreOfferRow } from './RestoreOfferRow';
+import { PausedBanner } from './status/PausedBanner';
+import { SuggestionCard } from './SuggestionCard';
+import { useBackup, useBackupStatus } from './useBackup';
+
+/** What Home says about backups. Usually that is nothing. */
+export function BackupNotices(): ReactNode {
+  const navigation = useAppNavigation();
+  const backup = useBackup();
+  const offer = useBackupStatus((status) => status.restoreOffer);
+  const dismissal = useVaultMutation(() => backup.dismissRestoreOffer());
+  return (
+    <>
+      <PausedBanner />
+      <UnsavedKeyBanner />
+      {offer ? (
+        <SuggestionCard
+          action={{
+            label: 'Restore your vault',
+            onPress: () => navigation.navigate('RestorePoints'),
+          }}
+          onDismiss={() => dismissal.mutate()}
+        >
+          <RestoreOfferRow offer={offer} />
+        </SuggestionCard>
+      ) : (
+        <RecoveryCodeSuggestion />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { formatCount, joinDetails } from '@hearthfile/domain';
+import { Banner, Button, Card, Row, Sheet, useShowToast } from '@hearthfile/ui';
+import { useMutation } from '@tanstack/react-query';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useState } from 'react';
+
+import { useToday } from '../../app/useToday';
+import { useVaultQuery } from '../../app/vaultQueries';
+import { formatBackupDay, formatCounts } from '../describeBackup';
+import { useBackup, useBackupStatus, useDriveName } from '../useBackup';
+import type { PhoneBackups } from './groupRestorePoints';
+
+export function RemoveBackupsRow({ phone }: { phone: PhoneBackups }): ReactNode {
+  const backup = useBackup();
+  const driveName = useDriveName();
+  const showToast = useShowToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const removal = useMutation({
+    mutationFn: () => backup.removeOtherBackups(phone.installationId),
+    onMutate: () => setIsConfirming(false),
+    onSuccess: () => showToast({ message: 'Backups removed' }),
+    onError: () =>
+      showToast({ message: 'Couldn’t remove all of them. Please try again.', isError: true }),
+  });
+
+  const title = `Remove ${phone.label.toLowerCase()}’s backups`;
+  return (
+    <>
+      <Row
+        icon={Trash}
+        title={removal.isPending ? 'Removing backups…' : title}
+        titleColor="danger"
+        hasChevron={false}
+        isDisabled={removal.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <Sheet
+          title={`${title}?`}
+          message={`This frees space in your ${driveName}, and can’t be undone. Check that this phone has everything you want to keep.`}
+          onClose={() => setIsConfirming(false)}
+        >
+          <PhoneComparison phone={phone} />
+          <Button
+            variant="danger"
+            label={`Remove ${formatCount(phone.points.length, 'backup')}`}
+            onPress={() => removal.mutate()}
+          />
+          <Button variant="plain" label="Cancel" onPress={() => setIsConfirming(false)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function PhoneComparison({ phone }: { phone: PhoneBackups }): ReactNode {
+  const today = useToday();
+  const hasOwnBackup = useBackupStatus(({ lastBackupAt }) => lastBackupAt !== null);
+  const { data: counts } = useVaultQuery(['counts'], (vault) => vault.snapshots.countContents());
+  const header = phone.points.find((point) => point.header)?.header;
+  return (
+    <>
+      <Card>
+        <Row
+          icon={Smartphone}
+          title={phone.label}
+          subtitle={header ? joinDetails(formatCounts(header)) : 'Contents unknown'}
+          value={header ? formatBackupDay(header.createdAt, today) : undefined}
+        />
+        <Row
+          icon={Smartphone}
+          title="This phone"
+          subtitle={counts && joinDetails(formatCounts(counts))}
+          value="Now"
+        />
+      </Card>
+      {!hasOwnBackup && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message="This phone hasn’t finished a backup of its own yet. It’s safer to wait for that."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import type { RestorePoint } from '@hearthfile/backup';
+import {
+  Badge,
+  Banner,
+  Card,
+  CardList,
+  EmptyState,
+  Row,
+  ScreenTitle,
+  Skeleton,
+} from '@hearthfile/ui';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import History from 'lucide-react-native/icons/history';
+import { type ReactNode, useState } from 'react';
+
+import { useToday } from '../../app/useToday';
+import { Page } from '../../shared/Page';
+import { useBackup, useBackupStatus, useDriveName } from '../useBackup';
+import { useConnectDriveAction } from '../useConnectDriveAction';
+import { describeRestorePoint } from './describeRestorePoint';
+import { groupByPeriod, groupByPhone } from './groupRestorePoints';
+import { RemoveBackupsRow } from './RemoveBackupsRow';
+import { RestoreSheet } from './RestoreSheet';
+
+/** The points arrive through the status. Loads again when the drive returns or shows a new phone. */
+function useLoadingQuery(): UseQueryResult<null> {
+  const backup = useBackup();
+  const pauseReason = useBackupStatus((status) => status.pauseReason);
+  const offerId = useBackupStatus((status) => status.restoreOffer?.id);
+  return useQuery({
+    queryKey: ['restorePoints', pauseReason, offerId],
+    queryFn: () => backup.loadRestorePoints().then(() => null),
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+export function RestorePointsScreen(): ReactNode {
+  const today = useToday();
+  const query = useLoadingQuery();
+  const points = useBackupStatus((status) => status.restorePoints);
+  const offer = useBackupStatus((status) => status.restoreOffer);
+  const canRemoveOtherBackups = useBackupStatus((status) => status.canRemoveOtherBackups);
+  const [selectedPoint, setSelectedPoint] = useState<RestorePoint | null>(null);
+
+  const loadedPoints = points.filter((point) => point.state !== 'notLoaded');
+  const phones = groupByPhone(loadedPoints, offer);
+  const removablePhones =
+    canRemoveOtherBackups && query.isSuccess ? phones.filter((phone) => !phone.isThisPhone) : [];
+  return (
+    <Page name="Restore points">
+      <CardList
+        header={
+          <>
+            <ScreenTitle
+              title="Restore points"
+              subtitle="Your 10 latest backups, and one for each day you used Hearthfile in the last 6 months."
+            />
+            {query.isError && phones.length > 0 && <DriveError query={query} isBanner />}
+          </>
+        }
+        sections={groupByPeriod(phones, today)}
+        getKey={(point) => point.id}
+        renderRow={(point) => {
+          const { badge, ...texts } = describeRestorePoint(point, today);
+          return (
+            <Row {...texts} badge={<Badge {...badge} />} onPress={() => setSelectedPoint(point)} />
+          );
+        }}
+        emptyState={<EmptyPointList query={query} />}
+        footer={
+          <Card>
+            {removablePhones.map((phone) => (
+              <RemoveBackupsRow key={phone.installationId} phone={phone} />
+            ))}
+          </Card>
+        }
+      />
+      {selectedPoint && (
+        <RestoreSheet point={selectedPoint} onClose={() => setSelectedPoint(null)} />
+      )}
+    </Page>
+  );
+}
+
+function EmptyPointList({ query }: { query: UseQueryResult }): ReactNode {
+  const driveName = useDriveName();
+  if (query.isFetching) return <Skeleton />;
+  if (query.isError) return <DriveError query={query} />;
+  return (
+    <EmptyState
+      icon={History}
+      title="No backups found yet"
+      message={`On a new phone, they can take a few minutes to show up. Check that it uses the same ${driveName} account as your old one.`}
+      action={{ label: 'Look again', onPress: () => void query.refetch() }}
+    />
+  );
+}
+
+function DriveError({ query, isBanner }: { query: UseQueryResult; isBanner?: boolean }): ReactNode {
+  const content = {
+    icon: CloudOff,
+    title: `Can’t reach your ${useDriveName()}`,
+    message: 'Check that you’re online and signed in, and that the drive is turned on.',
+    action: useConnectDriveAction() ?? { label: 'Try again', onPress: () => void query.refetch() },
+  };
+  return isBanner ? (
+    <Banner tone="warning" {...content} />
+  ) : (
+    <EmptyState palette="warning" {...content} />
+  );
+}

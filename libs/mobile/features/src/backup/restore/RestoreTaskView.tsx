@@ -1,0 +1,44 @@
+import { Button, EmptyState, ProgressBar, Screen, ScreenScrollView } from '@hearthfile/ui';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import type { ReactNode } from 'react';
+
+import { useAppNavigation } from '../../navigation/routes';
+import { describeProgress } from './describeProgress';
+import { RestoreFailureView } from './RestoreFailureView';
+import type { RestoreTask } from './useRestoreTask';
+
+interface RestoreTaskViewProps {
+  task: RestoreTask;
+  title: string;
+  message?: string;
+}
+
+/** A whole screen with the task's progress, or with why it stopped. */
+export function RestoreTaskView({
+  task,
+  title,
+  message = 'Nothing on this phone changes until every file has been checked.',
+}: RestoreTaskViewProps): ReactNode {
+  const navigation = useAppNavigation();
+  if (task.failure) return <RestoreFailureView failure={task.failure} onRetry={task.startTask} />;
+
+  const isWriting = task.progress?.step === 'writingRows';
+  return (
+    <Screen
+      footer={
+        <Button
+          variant="secondary"
+          label="Cancel"
+          isDisabled={isWriting}
+          onPress={navigation.goBack}
+        />
+      }
+    >
+      <ScreenScrollView>
+        <EmptyState icon={CloudDownload} title={title} message={message}>
+          <ProgressBar {...describeProgress(task.progress)} />
+        </EmptyState>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,182 @@
+import { DeviceError } from '@hearthfile/device';
+import {
+  getControl,
+  getTextbox,
+  selectTab,
+  tapButtons,
+  waitForText,
+} from '@hearthfile/test/e2e/support/actions';
+import {
+  backUpSampleFamily,
+  type PastBackup,
+} from '@hearthfile/test/e2e/support/backUpSampleFamily';
+import type { BrowserPhone } from '@hearthfile/test/e2e/support/BrowserPhone';
+import type { Vault } from '@hearthfile/vault';
+import type { Page } from '@playwright/test';
+import { noop, orderBy } from 'es-toolkit';
+
+import type { Scene, SceneContext, Scenes } from '../Scene';
+
+async function deleteItems(vault: Vault): Promise<void> {
+  for (const { id, name } of await vault.profiles.listProfiles()) {
+    const [passport] = await vault.records.listRecords(id, ['passport']);
+    if (passport && name === 'Maya Rivera') await vault.deletions.deleteRecord(passport.id);
+    if (name === 'Biscuit') await vault.deletions.deleteProfile(id);
+  }
+}
+
+const HISTORY: PastBackup[] = [
+  ...[52_000, 43_700, 39_100, 35_600, 30_500, 26_800, 21_300, 17_250, 9_900, 3_400, 95].map(
+    (ageMinutes) => ({ ageMinutes }),
+  ),
+  { ageMinutes: 2, changeVault: deleteItems },
+];
+
+function tapNewestPoint(page: Page): Promise<void> {
+  return page
+    .getByRole('button', { name: /\d profiles/ })
+    .first()
+    .click();
+}
+
+async function openRestorePoints({ page, phone }: SceneContext, history = HISTORY): Promise<void> {
+  await backUpSampleFamily(phone, history);
+  await phone.launchAndUnlockApp();
+  await selectTab(page, 'Settings');
+  await tapButtons(page, 'Restore points');
+  await waitForText(page, 'Recent');
+}
+
+async function openNewPhone({ page, phone, secondPhone }: SceneContext): Promise<void> {
+  await backUpSampleFamily(phone, [{ ageMinutes: 1440 }]);
+  await secondPhone.launchAndUnlockApp();
+  await waitForText(page, 'We found your vault');
+}
+
+/** Restores on a new phone that `preparePhone` has set up, until `expectedText` appears. */
+function createRestoreScene(
+  preparePhone: (phone: BrowserPhone) => unknown,
+  expectedText: string | RegExp,
+): Scene {
+  return async (context) => {
+    const { page, secondPhone } = context;
+    await openNewPhone(context);
+    await preparePhone(secondPhone);
+    await tapButtons(page, 'Restore your vault');
+    await tapNewestPoint(page);
+    await tapButtons(page, 'Restore everything');
+    await waitForText(page, expectedText);
+  };
+}
+
+/** The largest files on the drive are documents, and the smallest are shards. */
+async function damageTwoFiles(
+  { services: { cloudDrive } }: BrowserPhone,
+  sizeOrder: 'asc' | 'desc',
+): Promise<void> {
+  for (const { name, byteSize } of orderBy(
+    await cloudDrive.list(),
+    ['byteSize'],
+    [sizeOrder],
+  ).slice(0, 2)) {
+    await cloudDrive.put(name, new Uint8Array(byteSize));
+  }
+}
+
+const showMissingKey = createRestoreScene(
+  (phone) => (phone.controls.isKeySynced = false),
+  'This backup needs its key',
+);
+const showRestoredVault = createRestoreScene(noop, 'Maya Rivera');
+
+export const scenes: Scenes = {
+  'first-run-offer': openNewPhone,
+
+  'home-offer': async ({ page, phone, secondPhone }) => {
+    await backUpSampleFamily(phone);
+    const releaseListing = secondPhone.holdCalls('cloudDrive.list');
+    await secondPhone.launchAndUnlockApp();
+    await tapButtons(page, 'Get started');
+    releaseListing();
+    await waitForText(page, 'We found your vault');
+  },
+
+  points: (context) => openRestorePoints(context),
+
+  'points-empty': async ({ page, phone }) => {
+    await phone.launchAndUnlockApp();
+    await tapButtons(page, 'Look for my backup');
+    await waitForText(page, 'No backups found yet');
+  },
+
+  'points-error': async ({ page, phone }) => {
+    phone.controls.cloudMode = 'signedOut';
+    await phone.launchAndUnlockApp();
+    await tapButtons(page, 'Look for my backup');
+    await waitForText(page, 'Can’t reach your iCloud Drive');
+  },
+
+  confirmation: async (context) => {
+    await openRestorePoints(context);
+    await context.page.getByText('Daily').first().click();
+    await waitForText(context.page, 'Bring back only deleted items');
+  },
+
+  'cannot-undo': async (context) => {
+    await openRestorePoints(context, [{ ageMinutes: 3400 }]);
+    context.phone.controls.cloudMode = 'full';
+    await tapNewestPoint(context.page);
+    await tapButtons(context.page, 'Restore everything');
+    await waitForText(context.page, 'Restore anyway');
+  },
+
+  progress: createRestoreScene(
+    (phone) => phone.holdCalls('fileSystem.writeFile', /staging\/[0-3]/),
+    /^[1-9]\d* of \d+ documents/,
+  ),
+  done: showRestoredVault,
+  damaged: createRestoreScene((phone) => damageTwoFiles(phone, 'asc'), 'This backup is damaged'),
+  'damaged-documents': createRestoreScene(
+    (phone) => damageTwoFiles(phone, 'desc'),
+    'Restore everything else',
+  ),
+  'not-synced': createRestoreScene(
+    (phone) =>
+      phone.failCalls('cloudDrive.get', new DeviceError('notFound', 'not synced'), /\.chunk/),
+    /hasn’t arrived yet/,
+  ),
+  'missing-key': showMissingKey,
+
+  'code-entry': async (context) => {
+    await showMissingKey(context);
+    await tapButtons(context.page, 'Enter recovery code');
+    await getTextbox(context.page, 'Recovery code').fill('000G-40R4-0M30-E209-185G-R38E-1W81-24GK');
+    await tapButtons(context.page, 'Open backup');
+    await waitForText(context.page, /This has 32/);
+  },
+
+  'deleted-items': async (context) => {
+    await openRestorePoints(context, HISTORY.slice(-1));
+    await tapNewestPoint(context.page);
+    await tapButtons(context.page, 'Bring back only deleted items');
+    await getControl(context.page, 'checkbox', 'Passport').click();
+  },
+
+  'deleted-items-empty': async (context) => {
+    await openRestorePoints(context, [{ ageMinutes: 2 }]);
+    await tapNewestPoint(context.page);
+    await tapButtons(context.page, 'Bring back only deleted items');
+    await waitForText(context.page, 'Nothing to bring back');
+  },
+
+  'remove-other-phone': async (context) => {
+    const { page } = context;
+    await showRestoredVault(context);
+    await selectTab(page, 'Settings');
+    await tapButtons(page, 'Back up now');
+    await waitForText(page, 'Your vault is backed up');
+    await page.getByText('Your vault is backed up').waitFor({ state: 'hidden' });
+    await tapButtons(page, 'Restore points', 'Remove other phone’s backups');
+    await waitForText(page, 'Remove 1 backup');
+  },
+};
