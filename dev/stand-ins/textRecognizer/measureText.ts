@@ -2,10 +2,11 @@ import { maxBy, median, minBy, range, sumBy } from 'es-toolkit';
 
 import { type Component, findComponents } from './findComponents';
 import { type GrayImage, toGrayImage, toPipeline } from './GrayImage';
-import { normalizeContrast } from './normalizeContrast';
+import { estimatePaperLevels, isolateDarkText } from './isolateText';
 
 const ANALYSIS_EDGE_PX = 1400;
 const MIN_CHARACTER_SIZE_PX = 7;
+const TYPICAL_CHARACTER_SIZE_PX = 22;
 const MAX_CHARACTER_SIZE_PX = 90;
 const MAX_CHARACTER_COUNT = 2000;
 
@@ -60,12 +61,9 @@ export async function measureText(image: GrayImage): Promise<TextMetrics | null>
   const sample = await toGrayImage(
     toPipeline(image).resize(ANALYSIS_EDGE_PX, ANALYSIS_EDGE_PX, { fit: 'inside' }),
   );
-  const normalizedSample = await normalizeContrast(sample, {
-    blockSize: 12,
-    minContrast: 0.5,
-    whiteLevel: 0.75,
-  });
-  const components = findComponents(normalizedSample)
+  const paperLevels = await estimatePaperLevels(sample, TYPICAL_CHARACTER_SIZE_PX);
+  const normalizedSamples = await isolateDarkText(sample, paperLevels, TYPICAL_CHARACTER_SIZE_PX, [{ minContrast: 0.5, whiteLevel: 0.7 }]);
+  const components = normalizedSamples.flatMap(findComponents)
     .filter(isCharacterSized)
     .slice(0, MAX_CHARACTER_COUNT);
   const characters = components.flatMap((component) => {
