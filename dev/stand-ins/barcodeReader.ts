@@ -3,8 +3,11 @@ import { readFile } from 'node:fs/promises';
 import type { BarcodeReader } from '@hearthfile/device';
 import { once } from 'es-toolkit';
 
-import { loadZxing } from './lazyPackages';
+import { loadSharp, loadZxing } from './lazyPackages';
 import { resolveWithin } from './resolveWithin';
+
+/** ZXing cannot resolve bars that are about one pixel wide, so a small image is enlarged. */
+const MIN_EDGE_PX = 1800;
 
 /** Without `wasmBinary`, zxing-wasm downloads its WebAssembly from a CDN. */
 const prepareZxing = once(async () => {
@@ -15,9 +18,13 @@ const prepareZxing = once(async () => {
 export function createBarcodeReader(rootDirectory: string): BarcodeReader {
   return {
     async readBarcodes(imagePath) {
-      const imageBytes = new Uint8Array(await readFile(resolveWithin(rootDirectory, imagePath)));
+      const sharp = loadSharp();
+      const jpegBytes = await sharp(resolveWithin(rootDirectory, imagePath))
+        .resize(MIN_EDGE_PX, MIN_EDGE_PX, { fit: 'inside', withoutReduction: true })
+        .jpeg({ quality: 95 })
+        .toBuffer();
       await prepareZxing();
-      const barcodes = await loadZxing().readBarcodes(imageBytes, {
+      const barcodes = await loadZxing().readBarcodes(new Uint8Array(jpegBytes), {
         formats: ['PDF417'],
         textMode: 'Plain',
       });

@@ -14,13 +14,12 @@ import {
   classifyDocument,
   extractDocument,
   type Extraction,
-  type ImportedFile,
   ImportError,
   importFile,
   type ImportServices,
 } from '@hearthfile/scanning';
 
-type ScanResult = (Extraction & Pick<ImportedFile, 'unreadReason'>) | { error: string };
+type ScanResult = Extraction | { error: string };
 
 const EMPTY_EXTRACTION: Extraction = { holderName: null, holderBirthDate: null, records: [] };
 
@@ -52,10 +51,9 @@ async function pickFile({ fileSystem }: ImportServices, filePath: string): Promi
 
 async function scanFile(services: ImportServices, filePath: string): Promise<ScanResult> {
   try {
-    const { pages, unreadReason } = await importFile(services, await pickFile(services, filePath));
+    const { pages } = await importFile(services, await pickFile(services, filePath));
     const typeCode = classifyDocument(pages);
-    const extraction = typeCode ? extractDocument(pages, typeCode, getToday()) : EMPTY_EXTRACTION;
-    return { ...extraction, unreadReason };
+    return typeCode ? extractDocument(pages, typeCode, getToday()) : EMPTY_EXTRACTION;
   } catch (error) {
     if (error instanceof ImportError) return { error: error.userMessage };
     throw error;

@@ -16,13 +16,24 @@ interface ContrastLevel {
 }
 
 async function enlargeTo(grid: GrayImage, { width, height }: GrayImage): Promise<Uint8Array> {
-  return (await toGrayImage(toPipeline(grid).resize(width, height, { fit: 'fill', kernel: 'linear' }))).pixels;
+  return (
+    await toGrayImage(toPipeline(grid).resize(width, height, { fit: 'fill', kernel: 'linear' }))
+  ).pixels;
 }
 
 /** The median level around each pixel. */
-export async function estimatePaperLevels(image: GrayImage, characterSize: number): Promise<Uint8Array> {
-  const countSamples = (length: number): number => max(PAPER_WINDOW_SAMPLE_COUNT, ceil((length * SAMPLES_PER_CHARACTER) / characterSize));
-  const samples = await toGrayImage(toPipeline(image).resize(countSamples(image.width), countSamples(image.height), { fit: 'fill', kernel: 'nearest' }));
+export async function estimatePaperLevels(
+  image: GrayImage,
+  characterSize: number,
+): Promise<Uint8Array> {
+  const countSamples = (length: number): number =>
+    max(PAPER_WINDOW_SAMPLE_COUNT, ceil((length * SAMPLES_PER_CHARACTER) / characterSize));
+  const samples = await toGrayImage(
+    toPipeline(image).resize(countSamples(image.width), countSamples(image.height), {
+      fit: 'fill',
+      kernel: 'nearest',
+    }),
+  );
   return enlargeTo(await toGrayImage(toPipeline(samples).median(PAPER_WINDOW_SAMPLE_COUNT)), image);
 }
 
@@ -36,7 +47,8 @@ function estimateInkLevels(image: GrayImage, characterSize: number): Promise<Uin
     const centerY = floor(((floor(index / columnCount) + 0.5) * height) / rowCount);
     let level = WHITE;
     for (let y = max(0, centerY - radius); y < min(height, centerY + radius); y += 2) {
-      for (let x = max(0, centerX - radius); x < min(width, centerX + radius); x += 2) level = min(level, pixels[y * width + x] ?? WHITE);
+      for (let x = max(0, centerX - radius); x < min(width, centerX + radius); x += 2)
+        level = min(level, pixels[y * width + x] ?? WHITE);
     }
     return level;
   });
@@ -47,7 +59,12 @@ function estimateInkLevels(image: GrayImage, characterSize: number): Promise<Uin
  * Maps the local ink to black and the paper to white, which removes shadows and security print.
  * Returns one image for each of `contrastLevels`.
  */
-export async function isolateDarkText(image: GrayImage, paperLevels: Uint8Array, characterSize: number, contrastLevels: ContrastLevel[]): Promise<GrayImage[]> {
+export async function isolateDarkText(
+  image: GrayImage,
+  paperLevels: Uint8Array,
+  characterSize: number,
+  contrastLevels: ContrastLevel[],
+): Promise<GrayImage[]> {
   const inkLevels = await estimateInkLevels(image, characterSize);
   return contrastLevels.map(({ minContrast, whiteLevel }) => {
     const pixels = new Uint8Array(image.pixels);
@@ -68,7 +85,7 @@ export function isolateLightText(image: GrayImage, paperLevels: Uint8Array): Gra
     const paperLevel = paperLevels[index] ?? WHITE;
     if (paperLevel > MAX_DARK_PAPER_LEVEL) continue;
     const lightness = ((image.pixels[index] ?? 0) - paperLevel) / (WHITE - paperLevel);
-    pixels[index] = WHITE * min(1, max(0, 1.4 - 2 * lightness));
+    pixels[index] = WHITE * min(1, max(0, 1.3 - 2 * lightness));
   }
   return { ...image, pixels };
 }

@@ -62,8 +62,11 @@ export async function measureText(image: GrayImage): Promise<TextMetrics | null>
     toPipeline(image).resize(ANALYSIS_EDGE_PX, ANALYSIS_EDGE_PX, { fit: 'inside' }),
   );
   const paperLevels = await estimatePaperLevels(sample, TYPICAL_CHARACTER_SIZE_PX);
-  const normalizedSamples = await isolateDarkText(sample, paperLevels, TYPICAL_CHARACTER_SIZE_PX, [{ minContrast: 0.5, whiteLevel: 0.7 }]);
-  const components = normalizedSamples.flatMap(findComponents)
+  const normalizedSamples = await isolateDarkText(sample, paperLevels, TYPICAL_CHARACTER_SIZE_PX, [
+    { minContrast: 0.5, whiteLevel: 0.7 },
+  ]);
+  const components = normalizedSamples
+    .flatMap(findComponents)
     .filter(isCharacterSized)
     .slice(0, MAX_CHARACTER_COUNT);
   const characters = components.flatMap((component) => {

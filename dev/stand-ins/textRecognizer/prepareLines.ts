@@ -1,6 +1,6 @@
 import { detectLines, type LineRegion } from './detectLines';
 import { eraseRules } from './eraseRules';
-import { type GrayImage, WHITE } from './GrayImage';
+import type { GrayImage } from './GrayImage';
 import { estimatePaperLevels, isolateDarkText, isolateLightText } from './isolateText';
 
 /** The first suits most print. The second drops security patterns; the third keeps faint labels. */
@@ -18,34 +18,13 @@ export interface PreparedLine {
   images: GrayImage[];
 }
 
-/** The mean darkness, from 0 to 1, between two depths that are measured in text heights from the top. */
-function measureInk({ pixels, width }: GrayImage, region: LineRegion, startDepth: number, endDepth: number): number {
-  const { left, right, top, bottom, slope } = region;
-  const rowCount = Math.ceil((endDepth - startDepth) * (bottom - top));
-  let darkness = 0;
-  for (let x = Math.ceil(left); x < right; x++) {
-    const startY = Math.round(top + slope * (x - left) + startDepth * (bottom - top));
-    for (let y = startY; y < startY + rowCount; y++) darkness += WHITE - (pixels[y * width + x] ?? WHITE);
-  }
-  return darkness / (WHITE * rowCount * (right - left));
-}
-
-/** Text stands on a baseline between clear margins. A shorter line must show that more clearly. */
-function isText(image: GrayImage, region: LineRegion): boolean {
-  const { alignedCount, characterCount } = region;
-  if (alignedCount < Math.min(0.6 * characterCount, 12)) return false;
-  const ink = measureInk(image, region, 0, 1);
-  const measureClearestRow = (depths: number[]): number => Math.min(...depths.map((depth) => measureInk(image, region, depth, depth + 0.08)));
-  const marginInk = (measureClearestRow([-0.14, -0.22, -0.3]) + measureClearestRow([1.06, 1.14, 1.22])) / 2;
-  return ink > (alignedCount < 4 ? 0.22 : 0.12) && marginInk < ink * Math.min(0.35, 0.04 * alignedCount);
-}
-
 function findLines(versions: GrayImage[], characterSize: number): PreparedLine[] {
   const images = versions.map((image) => eraseRules(image, 5 * characterSize));
   return images.flatMap((image) =>
-    detectLines(image, characterSize)
-      .filter((region) => isText(image, region))
-      .map((region) => ({ region, images: [image, ...images.filter((other) => other !== image)] })),
+    detectLines(image, characterSize).map((region) => ({
+      region,
+      images: [image, ...images.filter((other) => other !== image)],
+    })),
   );
 }
 
@@ -55,19 +34,37 @@ function scoreRegion({ alignedCount, characterCount }: LineRegion): number {
 }
 
 function isCoveredBy(region: LineRegion, other: LineRegion): boolean {
+  const isSmallLabel =
+    region.alignedCount >= 2 && region.bottom - region.top < 0.7 * (other.bottom - other.top);
+  if (isSmallLabel && region.left - other.left < region.bottom - region.top) return false;
   const shiftY = other.slope * (region.left - other.left);
   const width = Math.min(region.right, other.right) - Math.max(region.left, other.left);
-  const height = Math.min(region.bottom, other.bottom + shiftY) - Math.max(region.top, other.top + shiftY);
-  return width > region.right - region.left - (region.bottom - region.top) / 3 && width > 0 && height > (region.bottom - region.top) / 2;
+  const height =
+    Math.min(region.bottom, other.bottom + shiftY) - Math.max(region.top, other.top + shiftY);
+  return (
+    width > region.right - region.left - (region.bottom - region.top) / 3 &&
+    width > 0 &&
+    height > (region.bottom - region.top) / 2
+  );
 }
 
 /** Finds the lines of an upright page, dark on light and light on dark, longest first. */
-export async function prepareLines(page: GrayImage, characterSize: number): Promise<PreparedLine[]> {
+export async function prepareLines(
+  page: GrayImage,
+  characterSize: number,
+): Promise<PreparedLine[]> {
   const paperLevels = await estimatePaperLevels(page, characterSize);
-  const darkLines = findLines(await isolateDarkText(page, paperLevels, characterSize, CONTRAST_LEVELS), characterSize);
-  const lightLines = findLines([isolateLightText(page, paperLevels)], characterSize).filter(({ region }) => region.alignedCount > 2);
+  const darkLines = findLines(
+    await isolateDarkText(page, paperLevels, characterSize, CONTRAST_LEVELS),
+    characterSize,
+  );
+  const lightLines = findLines([isolateLightText(page, paperLevels)], characterSize).filter(
+    ({ region }) => region.alignedCount > 2,
+  );
   const lines: PreparedLine[] = [];
-  for (const line of [...darkLines, ...lightLines].sort((first, second) => scoreRegion(second.region) - scoreRegion(first.region))) {
+  for (const line of [...darkLines, ...lightLines].sort(
+    (first, second) => scoreRegion(second.region) - scoreRegion(first.region),
+  )) {
     if (!lines.some(({ region }) => isCoveredBy(line.region, region))) lines.push(line);
   }
   return lines.slice(0, MAX_LINE_COUNT);

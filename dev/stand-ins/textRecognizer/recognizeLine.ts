@@ -1,3 +1,5 @@
+import { meanBy } from 'es-toolkit';
+
 import { cropLine, type LineCrop } from './cropLine';
 import type { LineRegion } from './detectLines';
 import type { PreparedLine } from './prepareLines';
@@ -23,43 +25,66 @@ export interface WordCandidate {
 }
 
 export function cropVersions({ region, images }: PreparedLine): LineCrop[] {
-  return images.map((image, index) => cropLine(image, region, TEXT_HEIGHTS_PX[index] ?? TEXT_HEIGHTS_PX[0]));
+  return images.map((image, index) =>
+    cropLine(image, region, TEXT_HEIGHTS_PX[index] ?? TEXT_HEIGHTS_PX[0]),
+  );
 }
 
-function getBounds(region: LineRegion, left: number, right: number): Omit<WordCandidate, 'text' | 'confidence'> {
+function getBounds(
+  region: LineRegion,
+  left: number,
+  right: number,
+): Omit<WordCandidate, 'text' | 'confidence'> {
   const shiftY = region.slope * ((left + right) / 2 - region.left);
   return { left, right, top: region.top + shiftY, bottom: region.bottom + shiftY };
 }
 
 async function recognizeWords(crop: LineCrop, region: LineRegion): Promise<WordCandidate[]> {
   const words = await runTesseract(crop);
+  // An unsure word among clear ones is text all the same.
+  const minConfidence = meanBy(words, ({ confidence }) => confidence) * 0.7;
   return words.map(({ text, confidence, bbox }, wordIndex) => {
     // Tesseract sometimes extends a word's box over the words after it.
     const right = Math.min(bbox.x1, words[wordIndex + 1]?.bbox.x0 ?? Infinity);
-    return { text, confidence, ...getBounds(region, crop.toSourceX(bbox.x0), crop.toSourceX(right)) };
+    return {
+      text,
+      confidence: Math.max(confidence, minConfidence),
+      ...getBounds(region, crop.toSourceX(bbox.x0), crop.toSourceX(right)),
+    };
   });
 }
 
 function isZoneLine(crop: LineCrop, { characterCount, alignedCount }: LineRegion): boolean {
   if (characterCount < MIN_ZONE_CHARACTER_COUNT) return false;
   const fillerCount = findFillers(crop).length;
-  return fillerCount >= MIN_ZONE_FILLER_COUNT && fillerCount + alignedCount > 0.9 * characterCount;
+  return fillerCount >= MIN_ZONE_FILLER_COUNT && fillerCount + alignedCount > 0.95 * characterCount;
 }
 
 /** Reads the line in each version of the page until one is clear. Returns the words of all attempts. */
 export async function recognizeLine(line: PreparedLine): Promise<WordCandidate[]> {
   const { region } = line;
   const crops = cropVersions(line);
-  if (crops.some((crop) => isZoneLine(crop, region))) {
+  if (crops.filter((crop) => isZoneLine(crop, region)).length > crops.length / 2) {
     const attempts = await Promise.all(crops.map(recognizeZoneLine));
-    return attempts.map((attempt) => ({ ...attempt, ...getBounds(region, region.left, region.right) }));
+    return attempts.map((attempt) => ({
+      ...attempt,
+      ...getBounds(region, region.left, region.right),
+    }));
   }
 
   const candidates: WordCandidate[] = [];
   for (const crop of crops) {
     const words = await recognizeWords(crop, region);
-    const isClear = words.length > 0 && words.every(({ confidence, text }) => confidence >= SURE_CONFIDENCE || candidates.some((earlierWord) => earlierWord.text === text));
-    const isNoise = region.characterCount <= MAX_NOISE_CHARACTER_COUNT && words.every(({ confidence, text }) => confidence < NOISE_CONFIDENCE || text.length < 2);
+    const isClear =
+      words.length > 0 &&
+      words.every(
+        ({ confidence, text }) =>
+          confidence >= SURE_CONFIDENCE ||
+          candidates.some((earlierWord) => earlierWord.text === text),
+      );
+    const isNoise =
+      region.characterCount <= MAX_NOISE_CHARACTER_COUNT &&
+      words.every(({ confidence, text }) => confidence < NOISE_CONFIDENCE || text.length < 2);
     candidates.push(...words);
     if (isClear || isNoise) break;
   }

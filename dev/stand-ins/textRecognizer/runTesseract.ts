@@ -23,16 +23,28 @@ async function startWorker(): Promise<TesseractWorker> {
     // A failed job already rejects. Without a handler it is also an uncaught exception.
     errorHandler: () => {},
   });
-  await worker.setParameters({ debug_file: '/dev/null', user_defined_dpi: '300', tessedit_pageseg_mode: PSM.SINGLE_LINE, tessedit_do_invert: '0' });
+  await worker.setParameters({
+    debug_file: '/dev/null',
+    user_defined_dpi: '300',
+    tessedit_pageseg_mode: PSM.SINGLE_LINE,
+    tessedit_do_invert: '0',
+  });
   return worker as TesseractWorker;
 }
 
-async function recognizeWords(worker: TesseractWorker, image: GrayImage, allowedCharacters: string): Promise<Word[]> {
+async function recognizeWords(
+  worker: TesseractWorker,
+  image: GrayImage,
+  allowedCharacters: string,
+): Promise<Word[]> {
   worker.worker.ref();
   try {
     await worker.setParameters({ tessedit_char_whitelist: allowedCharacters });
     const { data } = await worker.recognize(encodePgm(image), {}, { text: false, blocks: true });
-    return (data.blocks ?? []).flatMap((block) => block.paragraphs).flatMap((paragraph) => paragraph.lines).flatMap((line) => line.words);
+    return (data.blocks ?? [])
+      .flatMap((block) => block.paragraphs)
+      .flatMap((paragraph) => paragraph.lines)
+      .flatMap((line) => line.words);
   } finally {
     // An idle worker must not keep the process alive.
     worker.worker.unref();
@@ -44,7 +56,11 @@ async function recognizeWords(worker: TesseractWorker, image: GrayImage, allowed
 export async function runTesseract(image: GrayImage, allowedCharacters = ''): Promise<Word[]> {
   await semaphore.acquire();
   try {
-    return await recognizeWords(idleWorkers.pop() ?? (await startWorker()), image, allowedCharacters);
+    return await recognizeWords(
+      idleWorkers.pop() ?? (await startWorker()),
+      image,
+      allowedCharacters,
+    );
   } finally {
     semaphore.release();
   }

@@ -6,6 +6,7 @@ import { findZone, type Zone } from './codes/findZone';
 import { collectPrintedValues, mergeZoneReading } from './codes/mergeZoneReading';
 import { findLicenseBarcode } from './codes/parseLicenseBarcode';
 import { parseZone } from './codes/parseZone';
+import { assembleHolderName } from './kinds/assembleHolderName';
 import { buildRules } from './kinds/buildRules';
 import { COMMON_OTHER_LABELS } from './kinds/commonRules';
 import type { DocumentKind, FieldRules } from './kinds/DocumentKind';
@@ -14,7 +15,7 @@ import { createTermMatcher, splitTerms, type TermMatcher } from './labels/create
 import { readLabeledValues } from './labels/readLabeledValues';
 import { splitIntoCells } from './labels/splitIntoCells';
 import { buildPhrases } from './layout/buildPhrases';
-import { joinReadings, type Reading, type Readings } from './Reading';
+import type { Readings } from './Reading';
 import type { ScannedDocument } from './ScannedDocument';
 import type { Extraction, RecognizedPage } from './types';
 import { detectDateOrder } from './values/detectDateOrder';
@@ -42,20 +43,6 @@ function mergeZone(scan: ScannedDocument, zone: Zone, labeledReadings: Readings)
   return readings;
 }
 
-function joinNameParts({
-  givenNames,
-  middleName,
-  middleInitial,
-  surname,
-  holderName,
-}: Readings): Reading | undefined {
-  if (!givenNames || !surname) return holderName;
-  // Both parts have the whole name when they share a label: "Surname / Given names".
-  return givenNames.value === surname.value
-    ? surname
-    : joinReadings([givenNames, middleName ?? middleInitial, surname]);
-}
-
 /** Reads `pages`, which may come from several files, as a record of the type `typeCode`. */
 export function extractDocument(
   pages: readonly RecognizedPage[],
@@ -81,7 +68,8 @@ export function extractDocument(
 
   const labeledReadings = readLabeledValues(scan, rules);
   const readings = zone ? mergeZone(scan, zone, labeledReadings) : labeledReadings;
-  readings.holderName = joinNameParts(readings);
+  Object.assign(readings, assembleHolderName(scan, readings));
+  readings.expiresOn ??= readings.periodEnd;
   // A barcode has error correction, so it overrides the print.
   Object.assign(readings, pickBy(barcode?.readings ?? {}, Boolean));
   for (const [key, rule] of Object.entries(rules))

@@ -42,20 +42,12 @@ export async function resizeImage(
   }
 }
 
-export async function readResizedImage(
-  services: ImageServices,
-  imagePath: string,
-  options: ResizeOptions,
-): Promise<Uint8Array> {
-  const { path } = await resizeImage(services, imagePath, options);
-  return consumeFile(services.fileSystem, path, () => services.fileSystem.readFile(path));
-}
-
 export async function createImageDraft(
-  { crypto }: ImageServices,
+  { crypto, fileSystem }: ImageServices,
   pickedFileName: string,
-  jpegBytes: Uint8Array,
+  jpegPath: string,
 ): Promise<DocumentDraft> {
+  const jpegBytes = await fileSystem.readFile(jpegPath);
   return {
     bytes: jpegBytes,
     mime: 'image/jpeg',

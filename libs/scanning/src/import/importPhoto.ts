@@ -1,7 +1,7 @@
 import type { PickedFile, ResizeOptions } from '@hearthfile/device';
 import type { DocumentDraft } from '@hearthfile/domain';
 
-import { consumeFile, createImageDraft, type ImageServices, readResizedImage } from './imageFiles';
+import { consumeFile, createImageDraft, type ImageServices, resizeImage } from './imageFiles';
 
 const PHOTO_OPTIONS: ResizeOptions = { maxEdgeLength: 512, jpegQuality: 85 };
 
@@ -11,7 +11,9 @@ export function importPhoto(
   pickedFile: PickedFile,
 ): Promise<DocumentDraft> {
   return consumeFile(services.fileSystem, pickedFile.path, async () => {
-    const jpegBytes = await readResizedImage(services, pickedFile.path, PHOTO_OPTIONS);
-    return createImageDraft(services, pickedFile.fileName, jpegBytes);
+    const { path } = await resizeImage(services, pickedFile.path, PHOTO_OPTIONS);
+    return consumeFile(services.fileSystem, path, () =>
+      createImageDraft(services, pickedFile.fileName, path),
+    );
   });
 }

@@ -1,3 +1,4 @@
+import { HEALTH_INSURERS } from '../kinds/inferInsurer';
 import { HUMAN_VACCINE_NAMES, PET_VACCINE_NAMES } from '../kinds/vaccineNames';
 
 /** Both lists are comma-separated. */
@@ -45,7 +46,8 @@ export const CUES_BY_TYPE_CODE: Record<string, TypeCues> = {
     titles: 'health plan, medical plan, medical insurance',
     hints: `member, member id, member name, member services, subscriber, subscriber id, group, rx bin,
       bin, rx pcn, pcn, rx grp, rx group, copay, copays, coinsurance, deductible, ppo, hmo, epo, pcp,
-      payer id, office visit, specialist, urgent care, emergency room, in network, blue cross`,
+      payer id, office visit, specialist, urgent care, emergency room, in network, grp, pos, issuer,
+      ${HEALTH_INSURERS}`,
   },
   publicHealthCoverage: {
     titles: `medicare, medicare health insurance, medicaid, health card, carte vitale,
@@ -86,7 +88,8 @@ export const CUES_BY_TYPE_CODE: Record<string, TypeCues> = {
       tablet, tablets, capsule, capsules, date filled, discard after, ndc`,
   },
   vaccination: {
-    titles: `vaccination record, immunization record, immunisation record, immunization history,
+    titles: `immunizations, vaccinations, immunization summary, vaccination record,
+      immunization record, immunisation record, immunization history,
       immunisation history, vaccination history, vaccine record, vaccination certificate,
       certificate of immunization, certificate of vaccination, vaccination card, covid certificate,
       vaccine administration record, carnet de vaccination, impfpass`,

@@ -5,7 +5,7 @@ const MIN_ROW_LENGTH = 12;
 const MAX_ROW_LENGTH = 70;
 
 /** A digit, or a letter that recognizers return for one. */
-const DIGIT = '[0-9OQDILZSGB]';
+const DIGIT = '[0-9OQDILTZSGB]';
 /** The birth date, sex and expiry date, with their check digits. */
 const DATES = `${DIGIT}{7}[A-Z<]${DIGIT}{7}`;
 const STATE = '[A-Z0158][A-Z0158<]{2}';

@@ -69,7 +69,7 @@ export function parseLicenseBarcode(payload: string): LicenseBarcode | undefined
   const lines = payload
     .slice(header.index + header[0].length)
     .split(/[\r\n]+/)
-    .map((line) => line.trim());
+    .map((line) => line.replace(/\p{Cc}/gu, '').trim());
   const elements: Elements = new Map(lines.map((line) => [line.slice(0, 3), line.slice(3).trim()]));
   const stateCode = getElement(elements, 'DAJ', 'DAO');
   const values = {
@@ -89,7 +89,7 @@ export function parseLicenseBarcode(payload: string): LicenseBarcode | undefined
     address: formatAddress(elements),
   };
   // Without separators, the first element would swallow the rest of the payload.
-  if (!values.holderName || !values.documentNumber) return undefined;
+  if (compact(lines).length < 2) return undefined;
   return {
     typeCode: header[1] === 'ID' ? 'identityCard' : 'driversLicense',
     readings: mapValues(values, (value) => createReading(value, true)),

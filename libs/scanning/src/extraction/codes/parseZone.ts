@@ -8,7 +8,7 @@ import { getCountryName } from '../values/regions';
 import type { Zone } from './findZone';
 
 /** What a character may really be, the commonest confusions first. */
-const CONFUSIONS = ['O0', 'Q0', 'I1', 'S5', 'B8', 'Z2', 'D0', '0O', '1I', '5S', '8B', '2Z'];
+const CONFUSIONS = ['O0', 'Q0', 'I1', 'T1', 'S5', 'B8', 'Z2', 'D0', '0O', '1I', '5S', '8B', '2Z'];
 const SEX_CODES: Record<string, string> = { female: 'F', male: 'M' };
 
 export interface ZoneReading extends Reading {
@@ -71,7 +71,7 @@ function readDocumentNumber(
     : { value, isConfident: false, isCheckDigitValid: false };
 }
 
-/** Reads the fields of `zone`. None is confident unless every check digit of the zone is valid. */
+/** Reads the fields of `zone`. None is confident unless every check digit is valid without repair. */
 export function parseZone(
   { lines, isIntact, typeCode }: Zone,
   today: IsoDate,
@@ -81,7 +81,8 @@ export function parseZone(
   const checkDigitPattern =
     typeCode === 'visa' ? /(Date|documentNumber)CheckDigit$/ : /CheckDigit$/;
   const isZoneValid = result.details.every(
-    ({ field, valid }) => valid || !checkDigitPattern.test(field ?? ''),
+    ({ field, valid, autocorrect }) =>
+      autocorrect.length === 0 && (valid || !checkDigitPattern.test(field ?? '')),
   );
 
   function readDate(
@@ -107,8 +108,7 @@ export function parseZone(
     return name
       ? {
           value: toNameCase(name),
-          isConfident:
-            isZoneValid && isIntact && isComplete && !/\d/.test(getRawText(lines, detail)),
+          isConfident: isZoneValid && isIntact && isComplete,
         }
       : undefined;
   }

@@ -1,13 +1,14 @@
-import { parseExpiryDate, parsePastDate } from '../values/parseDate';
-import { parseFullName, parseName } from '../values/parseName';
+import { parseExpiryDate, parsePastDate, parsePeriodEnd } from '../values/parseDate';
+import { parseFullName, parseGivenNames, parseName } from '../values/parseName';
 import { createPatternParser } from '../values/parseText';
 import { parseVin } from '../values/parseVin';
 import type { FieldRules } from './DocumentKind';
-import { inferCountry, inferJurisdiction, searchPhrases } from './inference';
+import { inferCountry, inferJurisdiction, inferOrganization, searchPhrases } from './inference';
 import { inferInsurer } from './inferInsurer';
 
-export const PERIOD_LABELS = `policy period, policy term, coverage period, period of insurance,
-  period of cover, coverage dates, effective dates, registration period, validity`;
+const PERIOD_LABELS = `policy period, policy term, coverage period, period of insurance,
+  period of cover, coverage dates, effective dates, registration period,
+  effective, effective date, valid, valid from`;
 
 const ISSUE_DATE_LABELS = `issued, issued on, issue date, date issued, date of issue, iss,
   date de délivrance, délivré le, émise le, fecha de expedición, fecha de emisión, emisión,
@@ -27,7 +28,7 @@ export const UNIVERSAL_RULES: FieldRules = {
   givenNames: {
     labels: `given name, given names, first name, first names, forename, forenames, prénom, prénoms,
       nombre, nombres, vorname, vornamen, nome, voornamen, imiona, förnamn`,
-    parseValue: parseName,
+    parseValue: parseGivenNames,
   },
   middleName: { labels: 'middle name', parseValue: parseName },
   holderName: {
@@ -37,7 +38,7 @@ export const UNIVERSAL_RULES: FieldRules = {
     parseValue: parseFullName,
   },
   birthDate: {
-    labels: `date of birth, birth date, dob, born, born on, date de naissance, né le, née le,
+    labels: `date of birth, birth date, birthday, dob, born, born on, date de naissance, né le, née le,
       fecha de nacimiento, geburtsdatum, geburtstag, data di nascita, data de nascimento,
       geboortedatum, data urodzenia`,
     parseValue: parsePastDate,
@@ -46,9 +47,10 @@ export const UNIVERSAL_RULES: FieldRules = {
     labels: `expires, expires on, expiry, expiration, exp, date of expiry, date of expiration,
       valid until, valid till, valid through, valid thru, valid to, good through, good thru,
       renewal date, date d'expiration, expire le, valable jusqu'au, fecha de caducidad, válido hasta,
-      validez, gültig bis, scadenza, data di scadenza, data de validade, geldig tot, ${PERIOD_LABELS}`,
+      validez, gültig bis, scadenza, data di scadenza, data de validade, geldig tot, validity`,
     parseValue: parseExpiryDate,
   },
+  periodEnd: { labels: PERIOD_LABELS, parseValue: parsePeriodEnd },
 };
 
 /** Apply to every record type that has a field of this key. */
@@ -57,8 +59,11 @@ export const SHARED_FIELD_RULES: FieldRules = {
   chipNumber: { labels: 'microchip, chip, transponder' },
   claimsPhone: { labels: 'claims, report a claim, claims line' },
   effectiveDate: {
-    labels: `effective, eff, date effective, start date, coverage starts, cover starts, valid from, from, ${PERIOD_LABELS}`,
+    labels: `eff, date effective, start date, coverage date, coverage starts, cover starts, from,
+      ${PERIOD_LABELS}`,
   },
+  facility: { inferValue: inferOrganization },
+  institution: { inferValue: inferOrganization },
   insurer: {
     labels: 'carrier, underwriter, underwritten by, name of insurer, company name',
     inferValue: inferInsurer,
@@ -74,9 +79,12 @@ export const SHARED_FIELD_RULES: FieldRules = {
     labels: 'year, yr, yr model, year model',
     parseValue: createPatternParser(/^(?:19|20)\d\d\b/),
   },
+  organization: { inferValue: inferOrganization },
   phone: { labels: 'phone, tel, telephone' },
   policyNumber: { labels: 'policy, pol number' },
+  providerName: { inferValue: inferOrganization },
   referenceNumber: { labels: 'reference, ref' },
+  schoolName: { inferValue: inferOrganization },
   serialNumber: { labels: 'serial, s/n' },
   vin: {
     labels: `vin, vehicle identification, vehicle id, vehicle identification number, vehicle id number,

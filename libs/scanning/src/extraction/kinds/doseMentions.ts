@@ -15,7 +15,7 @@ import { parseText } from '../values/parseText';
 import { HUMAN_VACCINE_NAMES, PET_VACCINE_NAMES } from './vaccineNames';
 
 const TITLE_PATTERN = /record|card|certificate|proof/i;
-const MAX_VACCINE_WORD_COUNT = 8;
+const MAX_ENTRY_WORD_COUNT = 8;
 /** In line heights: how far a dose can be from the vaccine that heads its group or column. */
 const MAX_GROUP_HEIGHT = 14;
 
@@ -66,13 +66,15 @@ export function findTitleVaccine({ phrases }: ScannedDocument): Reading | undefi
   );
 }
 
+/** False for a sentence or a title. */
+export function isTableEntry({ text, phrase }: Cell): boolean {
+  return text.split(' ').length <= MAX_ENTRY_WORD_COUNT && !TITLE_PATTERN.test(phrase.text);
+}
+
 export function findVaccineMentions({ cells }: ScannedDocument): Mention[] {
   const continuationCells = new Set<Cell>();
   return cells.flatMap((cell) => {
-    const isEntry =
-      cell.text.split(' ').length <= MAX_VACCINE_WORD_COUNT &&
-      !TITLE_PATTERN.test(cell.phrase.text) &&
-      !continuationCells.has(cell);
+    const isEntry = isTableEntry(cell) && !continuationCells.has(cell);
     const knownVaccine = isEntry ? parseKnownVaccine(cell.text) : undefined;
     if (!knownVaccine) return [];
 

@@ -67,11 +67,12 @@ const LICENSE_RULES = mergeRules(IDENTITY_RULES, NUMBERED_FIELD_RULES, {
   },
   licenseClass: {
     labels: '9, licence class, licence type',
+    inferValue: searchPhrases(createPatternParser(/\bCLASS ?([A-Z]{1,2})\b/)),
     parseValue: createPatternParser(/^[A-Z\d]{1,3}(?:[/,] ?[A-Za-z\d]{1,3})*(?!\S)/),
   },
   restrictions: {
     labels: '12, rest, restr, rstr, restriction',
-    parseValue: createPatternParser(/^[A-Z\d]{1,2}(?:, ?[A-Z\d]{1,2})*$|^corr\w* lens\w*/i),
+    parseValue: createPatternParser(/^[A-Z\d]{1,2}(?:, ?[A-Z\d]{1,2})*$|^NONE\b|^CORR\w* LENS\w*/),
   },
   address: { labels: '8', inferValue: inferAddress },
 });

@@ -1,3 +1,6 @@
+import { minBy, sortBy } from 'es-toolkit';
+
+import { listValueCandidates } from '../labels/listValueCandidates';
 import type { Cell } from '../labels/splitIntoCells';
 import { collectParagraph, listAbove, listBelow } from '../layout/neighbors';
 import { getLineHeight, type TextBox } from '../layout/TextBox';
@@ -12,7 +15,7 @@ import {
 import { listUnlabeledCells, type ScannedDocument } from '../ScannedDocument';
 import { findDates } from '../values/findDates';
 import { toComparableText } from '../values/parseIdentifier';
-import { parseFullName, parseName } from '../values/parseName';
+import { parseFullName, parseGivenNames, parseName } from '../values/parseName';
 import { isRegionName } from '../values/regions';
 
 const STREET_PATTERN =
@@ -46,11 +49,11 @@ export function inferAddress(scan: ScannedDocument): Reading | undefined {
   );
 }
 
-function isLeftAligned(first: TextBox, second: TextBox): boolean {
+export function isLeftAligned(first: TextBox, second: TextBox): boolean {
   return Math.abs(first.left - second.left) < 2 * getLineHeight(first, second);
 }
 
-function isNameLine(cell: Cell | undefined): cell is Cell {
+export function isNameLine(cell: Cell | undefined): cell is Cell {
   if (!cell || cell.label || cell.previous?.label?.isVague === false) return false;
   return parseName(cell.text) !== undefined && !isRegionName(cell.text);
 }
@@ -62,8 +65,8 @@ function readNameAbove({ cells }: ScannedDocument, anchor: Cell): Reading | unde
   const lowerLine = findLineAbove(anchor);
   if (!isNameLine(lowerLine)) return undefined;
   const upperLine = findLineAbove(lowerLine);
-  return isNameLine(upperLine) && !/,./.test(lowerLine.text)
-    ? joinReadings([parseName(lowerLine.text), parseName(upperLine.text)])
+  return isNameLine(upperLine)
+    ? joinReadings([parseGivenNames(lowerLine.text), parseName(upperLine.text)])
     : parseFullName(lowerLine.text);
 }
 
@@ -107,4 +110,16 @@ export function inferLicenseHolderName(
     lowerConfidence(findReading(anchors, (anchor) => readNameAbove(scan, anchor))) ??
     inferHolderName(scan, readings)
   );
+}
+
+/** A certificate has a "Name" for the owner too. The pet's is the one nearest its species or breed. */
+export function inferPetName(scan: ScannedDocument): Reading | undefined {
+  const petLabel = scan.cells.find(({ label, text }) => label && /species|breed/i.test(text));
+  if (!petLabel) return undefined;
+  const nameLabels = scan.cells.filter(({ label }) => label?.keys.includes('anyName'));
+  const nameLabel = minBy(nameLabels, ({ left, top }) =>
+    Math.hypot(left - petLabel.left, top - petLabel.top),
+  );
+  const candidates = sortBy(nameLabel ? listValueCandidates(scan.cells, nameLabel) : [], ['cost']);
+  return findReading(candidates, ({ text }) => parseName(text));
 }

@@ -12,26 +12,32 @@ import {
   type Readings,
 } from '../Reading';
 import type { ScannedDocument } from '../ScannedDocument';
+import { toNameCase } from '../values/parseName';
 import { parseText } from '../values/parseText';
 
-/** Large health and property insurers, whose logos often lack the word "insurance". */
-export const INSURER_NAMES = splitTerms(`Admiral, Aetna, Aflac, Allianz, Allstate, Ambetter,
-  American Family, AmeriHealth, Amica, Anthem, Aviva, AXA, Blue Cross Blue Shield, Blue Cross,
-  Blue Shield, Bupa, CareFirst, CareSource, Chubb, Cigna, CVS Caremark, Delta Dental, Direct Line,
-  EmblemHealth, Esurance, Express Scripts, EyeMed, Farmers, GEICO, Harvard Pilgrim, Health Net,
-  Highmark, Humana, Kaiser Permanente, Liberty Mutual, Manulife, Medibank, MetLife,
-  Molina Healthcare, Nationwide, OptumRx, Progressive, Prudential, Safeco, State Farm, Sun Life,
-  The Hartford, Travelers, TRICARE, UnitedHealthcare, USAA, VSP, WellCare, Zurich`);
+// Large insurers, whose logos often lack the word "insurance".
+export const HEALTH_INSURERS = `Aetna, Ambetter, AmeriHealth, Anthem, Blue Cross Blue Shield,
+  Blue Cross, Blue Shield, Bupa, CareFirst, CareSource, Cigna, EmblemHealth, Harvard Pilgrim,
+  Health Net, Highmark, Humana, Kaiser Permanente, Medibank, Molina Healthcare, TRICARE,
+  UnitedHealthcare, WellCare`;
+const OTHER_INSURERS = `Admiral, Aflac, Allianz, Allstate, American Family, Amica, Aviva, AXA, Chubb,
+  CVS Caremark, Delta Dental, Direct Line, Express Scripts, EyeMed, Farmers, GEICO, Liberty Mutual,
+  Manulife, MetLife, Nationwide, OptumRx, Progressive, Prudential, Safeco, State Farm, Sun Life,
+  The Hartford, Travelers, USAA, VSP, Zurich`;
 
 const COMPANY_PATTERN =
   /insurance|assurance|mutual|casualty|indemnity|health|dental|benefits|\b(co|company|inc|ltd|limited|plc)\b/i;
 const TITLE_PATTERN =
   /\b(card|certificate|policy|proof|evidence|schedule|declarations?|identification|your|this)\b|^((auto|motor|car|health|dental|vehicle) )?(insurance|plan)( company)?$|[:\d]/i;
+/** What a recognizer makes of the picture before a name. */
+const LOGO_PATTERN = /^(?=\S{1,3} )\S*[^\p{L}\d\s]\S* /u;
 const HEADING_PHRASE_COUNT = 4;
 const MAX_NAME_WORD_COUNT = 8;
 
 const getInsurerMatcher = once(() =>
-  createTermMatcher(INSURER_NAMES.map((name) => [[name], name])),
+  createTermMatcher(
+    splitTerms(`${HEALTH_INSURERS}, ${OTHER_INSURERS}`).map((name) => [[name], name]),
+  ),
 );
 
 function readCompanyName(phrases: Phrase[], firstLine: Phrase | undefined): Reading | undefined {
@@ -54,21 +60,24 @@ function readKnownInsurer({ text }: Phrase): Reading | undefined {
     : lowerConfidence(parseText(text));
 }
 
-/** A known insurer, else a name that sounds like one, else the largest heading. */
+/** A known insurer, or else the largest of the headings and the names that sound like a company. */
 export function inferInsurer(
   { phrases }: ScannedDocument,
   readings: Readings,
 ): Reading | undefined {
-  const shortPhrases = phrases.filter(
-    ({ text, words }) => words.length <= MAX_NAME_WORD_COUNT && /\p{L}{3}/u.test(text),
+  const shortPhrases = phrases
+    .filter(({ text, words }) => words.length <= MAX_NAME_WORD_COUNT && /\p{L}{3}/u.test(text))
+    .map((phrase) => ({ ...phrase, text: phrase.text.replace(LOGO_PATTERN, '') }));
+  const headingCount = (readings.memberId ?? readings.policyNumber) ? HEADING_PHRASE_COUNT : 0;
+  const names = shortPhrases
+    .filter(
+      ({ text }, index) =>
+        (index < headingCount || COMPANY_PATTERN.test(text)) && !TITLE_PATTERN.test(text),
+    )
+    .filter(({ text }) => toNameCase(text) !== readings.holderName?.value);
+  const largestName = maxBy(
+    names,
+    (name) => getHeight(name) * (COMPANY_PATTERN.test(name.text) ? 1.4 : 1),
   );
-  const names = shortPhrases.filter(({ text }) => !TITLE_PATTERN.test(text));
-  const isInsuranceDocument = Boolean(readings.memberId ?? readings.policyNumber);
-  const heading = isInsuranceDocument
-    ? maxBy(names.slice(0, HEADING_PHRASE_COUNT), getHeight)
-    : undefined;
-  return (
-    findReading(shortPhrases, readKnownInsurer) ??
-    readCompanyName(phrases, names.find(({ text }) => COMPANY_PATTERN.test(text)) ?? heading)
-  );
+  return findReading(shortPhrases, readKnownInsurer) ?? readCompanyName(phrases, largestName);
 }

@@ -9,12 +9,16 @@ import { listUnlabeledCells, type ScannedDocument } from '../ScannedDocument';
 import { findDates } from '../values/findDates';
 import { type DateRole, resolveDate } from '../values/parseDate';
 import { parseIdentifier } from '../values/parseIdentifier';
-import { findRegions, getCountryName, type Region } from '../values/regions';
+import { toNameCase } from '../values/parseName';
+import { findRegions, getCountryName, parseStateOfAddress, type Region } from '../values/regions';
 import type { ValueParser } from './DocumentKind';
 
 /** The issuer is named in this many phrases from the top. */
 const HEADING_PHRASE_COUNT = 12;
-const MIN_UNLABELED_DIGIT_COUNT = 5;
+const FEDERAL_COUNTRY_NAMES = ['Australia', 'Canada', 'United States'];
+const DOCUMENT_TITLE_PATTERN =
+  /\b(agreement|bill|card|certificate|invoice|notice|record|report|statement|summary)\b/i;
+const MIN_UNLABELED_LENGTH = 7;
 const PHONE_OR_POSTAL_CODE_PATTERN = /^(1-)?\d{3}[ .-]\d{3}[.-]\d{4}$|^([A-Z]{2} )?\d{5}(-\d{4})?$/;
 
 /** Returns an inference for a value whose form identifies it wherever it is printed. */
@@ -46,13 +50,39 @@ export function inferJurisdiction(
   { issuingCountry }: Readings,
 ): Reading | undefined {
   const subdivisions = listHeadingRegions(scan).filter((region) => !region.isCountry);
-  return chooseName(subdivisions.map(({ name }) => name)) ?? inferCountry(scan) ?? issuingCountry;
+  const country = inferCountry(scan) ?? issuingCountry;
+  const isIssuedByStates = !country || FEDERAL_COUNTRY_NAMES.includes(country.value);
+  return (
+    chooseName(subdivisions.map(({ name }) => name)) ??
+    (isIssuedByStates
+      ? lowerConfidence(searchPhrases(parseStateOfAddress)(scan) ?? country)
+      : country)
+  );
 }
 
+/** The letterhead: the first heading that is not the document's title. */
+export function inferOrganization(
+  scan: ScannedDocument,
+  { holderName }: Readings,
+): Reading | undefined {
+  const isName = (text: string): boolean =>
+    /^\p{Lu}[\p{L} &.,'’-]{4,50}$/u.test(text) &&
+    !DOCUMENT_TITLE_PATTERN.test(text) &&
+    toNameCase(text) !== holderName?.value;
+  const headings = scan.phrases.filter(({ text }) => text.length > 3).slice(0, 2);
+  return createReading(
+    headings.some(({ text }) => DOCUMENT_TITLE_PATTERN.test(text))
+      ? headings.find(({ text }) => isName(text))?.text
+      : undefined,
+    false,
+  );
+}
+
+/** Ignores the first two characters, because one printed date can be read in two centuries. */
 function isUnassigned(reading: Reading | undefined, readings: Readings): reading is Reading {
   return (
     reading !== undefined &&
-    !Object.values(readings).some((other) => other?.value === reading.value)
+    !Object.values(readings).some((other) => other?.value.slice(2) === reading.value.slice(2))
   );
 }
 
@@ -65,28 +95,31 @@ export function listUnassignedDates(
   return scan.cells
     .filter((cell) => !cell.label && (cell.previous?.label?.isVague ?? true))
     .flatMap(({ text }) => findDates(text))
-    .filter(
-      (date) => date.day !== undefined && isUnassigned(resolveDate(date, 'past', scan), readings),
-    )
+    .filter((date) => date.day !== undefined)
     .map((date) => lowerConfidence(resolveDate(date, role, scan)))
     .filter((reading) => isUnassigned(reading, readings))
     .sort((first, second) => first.value.localeCompare(second.value));
 }
 
-/** The first number that stands alone and that no field has taken. */
+function isProminentNumber({ value }: Reading): boolean {
+  return (
+    value.length >= MIN_UNLABELED_LENGTH &&
+    /\d.*\d.*\d/.test(value) &&
+    !PHONE_OR_POSTAL_CODE_PATTERN.test(value)
+  );
+}
+
+/** The first long number that no field has taken. Words before it may be a label that was misread. */
 export function inferIdentifier(scan: ScannedDocument, readings: Readings): Reading | undefined {
-  return findReading(listUnlabeledCells(scan), ({ text }) => {
-    // A short first word is a label that was misread.
-    const reading = parseIdentifier(text) ?? parseIdentifier(text.replace(/^(\S{1,4} ){1,2}/, ''));
-    if (
-      !isUnassigned(reading, readings) ||
-      findDates(text).length > 0 ||
-      PHONE_OR_POSTAL_CODE_PATTERN.test(reading.value)
-    )
-      return undefined;
-    const isProminent =
-      reading.value.replace(/\D/g, '').length >= MIN_UNLABELED_DIGIT_COUNT &&
-      reading.value.length > Math.max(6, text.length / 2);
-    return isProminent ? lowerConfidence(reading) : undefined;
+  const cells = listUnlabeledCells(scan).filter(
+    ({ text }) => findDates(text).length === 0 && !/[<(]/.test(text),
+  );
+  return findReading(cells, ({ text }) => {
+    const candidates = [text, text.replace(/^\S+ /, ''), text.replace(/^\S+ \S+ /, '')].map(
+      (candidate) => parseIdentifier(candidate),
+    );
+    return lowerConfidence(
+      candidates.find((reading) => isUnassigned(reading, readings) && isProminentNumber(reading)),
+    );
   });
 }

@@ -1,4 +1,4 @@
-import { minBy, uniqBy } from 'es-toolkit';
+import { minBy, sortBy, uniqBy } from 'es-toolkit';
 
 import { findOwningLabel } from '../labels/findOwningLabel';
 import type { Cell } from '../labels/splitIntoCells';
@@ -16,6 +16,7 @@ import {
   findTitleVaccine,
   findVaccineInRow,
   findVaccineMentions,
+  isTableEntry,
   type Mention,
 } from './doseMentions';
 import { VACCINE_MANUFACTURERS } from './vaccineNames';
@@ -66,7 +67,7 @@ export function splitDoses(
   const vaccines = findVaccineMentions(scan);
   const titleVaccine = findTitleVaccine(scan);
   const manufacturers = scan.cells.flatMap((cell) => {
-    const reading = parseManufacturer(cell.text);
+    const reading = isTableEntry(cell) && parseManufacturer(cell.text);
     return reading ? [{ ...cell, reading }] : [];
   });
   const dates = findDateMentions(scan, labelCells).filter(({ role }) => role !== 'other');
@@ -88,7 +89,8 @@ export function splitDoses(
         (manufacturer && titleVaccine) ??
         lowerConfidence(details.vaccineName) ??
         findGroupVaccine(vaccines, date, isTopAligned);
-      if (!listedVaccine && !manufacturer && date.role !== 'given') return [];
+      const isTitledDose = titleVaccine && date.role === 'given';
+      if (!listedVaccine && !manufacturer && !isTitledDose) return [];
 
       const [nextDate] = listRight(dates, date);
       return [
@@ -107,7 +109,8 @@ export function splitDoses(
     doses,
     (dose) => `${dose.vaccineName?.value} ${dose.administrationDate?.value}`,
   );
-  if (uniqueDoses.length > 1) return uniqueDoses;
+  if (uniqueDoses.length > 1)
+    return sortBy(uniqueDoses, [(dose) => dose.administrationDate?.value]);
   // A certificate for one dose spreads its details over the page.
   const doseEntries = Object.entries(uniqueDoses[0] ?? {}).filter(([, reading]) => reading);
   return [{ ...readings, ...Object.fromEntries(doseEntries) }];

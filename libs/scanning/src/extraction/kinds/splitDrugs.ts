@@ -21,7 +21,7 @@ export const STRENGTH_PATTERN = new RegExp(
   'i',
 );
 export const DIRECTIONS_PATTERN =
-  /^\W*(?:(?:sig|directions|instructions)\b\W*(?=\w)|(?=(?:take|give|apply|inhale|inject|instill?|insert|place|chew|dissolve|spray|use(?! by| before)|(?:one|two) (?:tablet|capsule|puff|to be)s?)(?![a-z])))/i;
+  /^\W*(?:(?:sig|directions|instructions)\b\W*(?=\w)|(?=(?:take|give|apply|inhale|inject|instill?|insert|place|chew|dissolve|shake|spray|use(?! by| before)|(?:one|two) (?:tablet|capsule|puff|to be)s?)(?![a-z])))/i;
 
 const DOSE_FORM_PATTERN =
   /\b(tab(let)?s?|cap(sule)?s?|oral|susp(ension)?|solution|syrup|cream|ointment|inhaler|drops|injection|patch)\b.*/i;
@@ -96,7 +96,7 @@ function continuesDirections({ text }: Phrase, previousLine: Phrase): boolean {
   return (
     DOSING_WORD_PATTERN.test(text) ||
     /^\p{Ll}/u.test(text) ||
-    /\b(for|by|of|the|to|in|as|and|or|with|every|a)$/i.test(previousLine.text)
+    /\b(for|by|of|the|to|in|as|and|or|with|every|a|an|on|at|per|each)$/i.test(previousLine.text)
   );
 }
 

@@ -3,13 +3,15 @@ import { parseName } from '../values/parseName';
 import { createPatternParser } from '../values/parseText';
 import type { DocumentKind, FieldRules } from './DocumentKind';
 import { listUnassignedDates } from './inference';
-import { inferHolderName } from './inferHolder';
+import { inferHolderName, inferPetName } from './inferHolder';
 import { mergeRules } from './mergeRules';
 import { splitDoses } from './splitDoses';
 
+const parseVaccineName = createPatternParser(/^(?!record|history|certificate|card)\p{L}.+/iu);
+
 const DOSE_RULES: FieldRules = {
   administrationDate: {
-    labels: `date, given, given on, dates given, administered, date administered, admin date,
+    labels: `date, dates, dates on file, given, given on, dates given, administered, date administered, admin date,
       vaccinated, vaccinated on, date vaccinated, vaccination date, date of vaccination, date of dose`,
     parseValue: parsePastDate,
   },
@@ -22,13 +24,15 @@ const DOSE_RULES: FieldRules = {
 
 /** A vial's expiry is not the date of the next dose. */
 const DOSE_OTHER_LABELS = `lot expiration, lot expires, lot exp, serial expiration, vial expiration,
-  product expiration, vis, date on vis, date of vis, route, patient number, record number`;
+  product expiration, printed, vis, date on vis, date of vis, route, patient number, record number`;
 
 /** The pet is the holder, so the owner's name must not be read as the holder's. */
 export const PET_DOCUMENT = {
   rules: {
+    anyName: { labels: 'name' },
     petName: {
-      labels: `name, pet, pet's name, animal name, animal's name, name of animal, patient, dog's name, cat's name`,
+      inferValue: inferPetName,
+      labels: `pet, pet's name, animal name, animal's name, name of animal, patient, dog's name, cat's name`,
       parseValue: parseName,
     },
   },
@@ -37,7 +41,10 @@ export const PET_DOCUMENT = {
 
 export const VACCINATION_RECORD: DocumentKind = {
   rules: mergeRules(DOSE_RULES, {
-    vaccineName: { labels: 'vaccine, vaccine type, type of vaccine' },
+    vaccineName: {
+      labels: 'vaccine, immunization, vaccine type, type of vaccine',
+      parseValue: parseVaccineName,
+    },
     doseNumber: { labels: 'dose', parseValue: createPatternParser(/^\d(?: ?(?:of|\/) ?\d)?$/) },
     provider: { labels: 'administered by, clinic, clinic site, healthcare professional, location' },
     middleInitial: { labels: 'mi, middle initial', parseValue: createPatternParser(/^[A-Z]\.?$/) },
@@ -49,7 +56,7 @@ export const VACCINATION_RECORD: DocumentKind = {
 
 export const PET_VACCINATION_RECORD: DocumentKind = {
   rules: mergeRules(DOSE_RULES, PET_DOCUMENT.rules, {
-    vaccineName: { labels: 'vaccine' },
+    vaccineName: { labels: 'vaccine', parseValue: parseVaccineName },
     clinicName: { labels: 'clinic, practice' },
   }),
   otherLabels: `${DOSE_OTHER_LABELS}, ${PET_DOCUMENT.otherLabels}, microchip, veterinarian`,

@@ -1,3 +1,5 @@
+import { countDaysBetween } from '@hearthfile/domain';
+
 import { joinReadings, lowerConfidence, type Reading, type Readings } from '../Reading';
 import type { ScannedDocument } from '../ScannedDocument';
 import { parseCode } from '../values/parseIdentifier';
@@ -9,6 +11,7 @@ import { inferIdentifier, listUnassignedDates, searchPhrases } from './inference
 import { inferHolderName } from './inferHolder';
 import { mergeRules } from './mergeRules';
 
+const MIN_POLICY_DAY_COUNT = 28;
 const MAX_PLATE_LENGTH = 10;
 const MAKES = `Acura|Audi|BMW|Buick|Cadillac|Chev\\w*|Chrysler|Citro.n|Dodge|Fiat|Ford|GMC|Honda?|\
 Hyundai|Infiniti|Jaguar|Jeep|Kia|Land Rover|Lexus|Lincoln|Mazda|Mercedes\\S*|Mini|Mitsubishi|Nissan|\
@@ -35,6 +38,15 @@ function inferVehicleName(
   return make
     ? joinReadings([modelYear, make, model])
     : lowerConfidence(searchPhrases(parseVehicleDescription)(scan));
+}
+
+/** The last date, if it is at least a month after another. */
+function inferPeriodEnd(scan: ScannedDocument, readings: Readings): Reading | undefined {
+  const dates = listUnassignedDates(scan, readings, 'expiry');
+  const [start, end] = [readings.effectiveDate ?? dates[0], dates.at(-1)];
+  return start && end && countDaysBetween(start.value, end.value) >= MIN_POLICY_DAY_COUNT
+    ? end
+    : undefined;
 }
 
 const VEHICLE_RULES: FieldRules = {
@@ -68,9 +80,9 @@ export const VEHICLE_REGISTRATION: DocumentKind = {
     make: { labels: 'D.1' },
     model: { labels: 'D.3' },
     vin: { labels: 'E' },
-    issueDate: { labels: 'I, registration date, date of registration' },
+    issueDate: { labels: 'I, I Datum, registration date, date of registration' },
     documentNumber: { labels: 'document reference number, certificate number' },
-    expiresOn: { labels: 'to, valid from' },
+    expiresOn: { labels: 'to' },
     holderName: {
       labels: 'C.1, owner, owners, registrant, registered to, registered keeper',
       inferValue: inferHolderName,
@@ -91,7 +103,7 @@ export const VEHICLE_INSURANCE: DocumentKind = {
     deductible: { labels: 'excess, total excess' },
     expiresOn: {
       labels: 'to, until, end date',
-      inferValue: (scan, readings) => listUnassignedDates(scan, readings, 'expiry').at(-1),
+      inferValue: inferPeriodEnd,
     },
     effectiveDate: {
       labels: 'commencement, inception',

@@ -1,4 +1,5 @@
 import { foldText } from '@hearthfile/domain';
+import { range } from 'es-toolkit';
 
 import type { Span } from '../layout/TextBox';
 
@@ -36,7 +37,7 @@ export function splitTerms(list: string): string[] {
 
 function splitTokens(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: printedWord, index }) => {
-    const word = foldText(printedWord);
+    const word = /\W/.test(printedWord) ? foldText(printedWord) : printedWord.toLowerCase();
     // Recognizers confuse "rn" with "m".
     return {
       word: NUMBER_SYNONYMS.has(word) ? 'number' : word.replaceAll('rn', 'm'),
@@ -49,7 +50,7 @@ function splitTokens(text: string): Token[] {
 /** Two words that are one edit apart have one of these variants in common. */
 function listDeletionVariants(word: string): string[] {
   if (word.length < MIN_MISSPELLED_WORD_LENGTH) return [];
-  return [word, ...Array.from(word, (_, index) => word.slice(0, index) + word.slice(index + 1))];
+  return range(word.length + 1).map((index) => word.slice(0, index) + word.slice(index + 1));
 }
 
 function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {

@@ -10,9 +10,9 @@ const DATE_MASK = '§';
 const GENERIC_TERMS = new Set(['date', 'id', 'name', 'number']);
 /** Numbered fields of licenses ("4b") and lettered ones of vehicle registrations ("C.1.1"). */
 const FIELD_CODE_PATTERN = /^(\d{1,2}[a-d]?|[a-z]\d{0,2})$/;
-const AFTER_FIELD_CODE_PATTERN = /^[.,)]?(\s|$|§|\p{Lu}{3})|^[.)](\p{L}|\w{5})/u;
+const AFTER_FIELD_CODE_PATTERN = /^[.,)]?(\s|$|§|\p{Lu}{3,}(?!\S))|^[.)](\p{L}|\w{5})/u;
 /** A remark in parentheses, or a slash that introduces a translation. */
-const LABEL_SUFFIX_PATTERN = /^\.?\s?\([^\d§)]*\)|^['’]s\b|^\.?\s?(\/)\s?/;
+const LABEL_SUFFIX_PATTERN = /^\.?\s?\((?:[^\d§)]*|\d\d?)\)|^['’]s\b|^\.?\s?(\/)\s?/;
 const UNKNOWN_TRANSLATION_PATTERN = /^[\p{L}°'’.]+/u;
 const LOWERCASE_WORDS_PATTERN = /^(\s?\p{Ll}[\p{L}'’.]*)+/u;
 const UNKNOWN_LABEL_PATTERN = /(^[^\d§:]{2,40}|\p{L}[\p{L}.'’]{1,24} ?#?) ?:/gu;
@@ -28,6 +28,8 @@ export interface Label {
 }
 
 export type LabelSpan = Label & Span;
+
+type LabelExtent = Pick<LabelSpan, 'keys' | 'end'>;
 
 /** A null meaning marks the label of a field that is not read. */
 type LabelMatch = TermMatch<string | null>;
@@ -56,7 +58,8 @@ function isUsedAsFieldCode(
   const [before, after] = [text.slice(0, match.start), text.slice(match.end)];
   if (/\S$/.test(before) && /\w/.test(before)) return false;
   if (nextMatch && !isFieldCode(nextMatch) && isAdjacent(text, match.end, nextMatch)) return true;
-  if (!AFTER_FIELD_CODE_PATTERN.test(after)) return false;
+  // Alone, a number of two digits is more often a house number.
+  if (!AFTER_FIELD_CODE_PATTERN.test(after) || /^\d\d$/.test(match.term)) return false;
   return !/[\w§]/.test(before) || /\d[a-d]|[a-z]\d/.test(match.term) || /^[.)]/.test(after);
 }
 
@@ -82,35 +85,45 @@ function getKeys({ meanings }: LabelMatch): string[] {
   return meanings.filter((meaning) => meaning !== null);
 }
 
-/** Extends `firstMatch` over its nouns, remarks and translations: "Passport No. / N° de passeport". */
+/** True for the noun that completes a label, and for a synonym or translation of it. */
+function continuesLabel(text: string, { keys, end }: LabelExtent, match: LabelMatch): boolean {
+  if (/^[A-Z]+-?\d/.test(text.slice(match.start))) return false;
+  if (GENERIC_TERMS.has(match.term)) return isAdjacent(text, end, match);
+  const isAfterTranslation = /^[^\d§:]{0,24}\/ ?$/.test(text.slice(end, match.start));
+  return (
+    (isAdjacent(text, end, match) || isAfterTranslation) &&
+    getKeys(match).some((key) => keys.includes(key))
+  );
+}
+
+/** Extends a label over its nouns, remarks and translations: "Passport No. / N° de passeport". */
 function extendLabel(
   text: string,
-  firstMatch: LabelMatch,
+  { keys, end: labelEnd }: LabelExtent,
   matches: LabelMatch[],
-): { keys: string[]; end: number } {
-  let keys = getKeys(firstMatch);
-  let { end } = firstMatch;
-  while (!isFieldCode(firstMatch)) {
-    const suffix = LABEL_SUFFIX_PATTERN.exec(text.slice(end));
-    end += suffix?.[0].length ?? 0;
-    const nextMatch = matches.find(
-      (match) => match.start >= end && isAdjacent(text, end, match) && !isFieldCode(match),
+): LabelExtent {
+  const [suffix = '', slash] = LABEL_SUFFIX_PATTERN.exec(text.slice(labelEnd)) ?? [];
+  const end = labelEnd + suffix.length;
+  const nextMatch = matches.find((match) => match.start >= end && !isFieldCode(match));
+
+  if (slash) {
+    const translation = nextMatch && isAdjacent(text, end, nextMatch) ? nextMatch : undefined;
+    const wordEnd =
+      translation?.end ?? end + getMatchLength(UNKNOWN_TRANSLATION_PATTERN, text.slice(end));
+    const addedKeys =
+      translation && !GENERIC_TERMS.has(translation.term) ? getKeys(translation) : [];
+    return extendLabel(
+      text,
+      {
+        keys: union(keys, addedKeys),
+        end: wordEnd + getMatchLength(LOWERCASE_WORDS_PATTERN, text.slice(wordEnd)),
+      },
+      matches,
     );
-    if (suffix?.[1]) {
-      if (nextMatch && !GENERIC_TERMS.has(nextMatch.term)) keys = union(keys, getKeys(nextMatch));
-      end = nextMatch?.end ?? end + getMatchLength(UNKNOWN_TRANSLATION_PATTERN, text.slice(end));
-      end += getMatchLength(LOWERCASE_WORDS_PATTERN, text.slice(end));
-    } else if (
-      nextMatch &&
-      !/^[A-Z]+-?\d/.test(text.slice(nextMatch.start)) &&
-      (GENERIC_TERMS.has(nextMatch.term) || getKeys(nextMatch).some((key) => keys.includes(key)))
-    ) {
-      end = nextMatch.end;
-    } else if (!suffix) {
-      break;
-    }
   }
-  return { keys, end };
+  if (nextMatch && continuesLabel(text, { keys, end }, nextMatch))
+    return extendLabel(text, { keys, end: nextMatch.end }, matches);
+  return suffix ? extendLabel(text, { keys, end }, matches) : { keys, end };
 }
 
 function findKnownLabels(text: string, matches: LabelMatch[]): LabelSpan[] {
@@ -125,8 +138,9 @@ function findKnownLabels(text: string, matches: LabelMatch[]): LabelSpan[] {
     )
       continue;
 
-    const { keys, end } = extendLabel(text, match, matches);
-    const punctuation = /^[.,)]?\s?#?\s?[:;]?/.exec(text.slice(end))?.[0] ?? '';
+    const extent = { keys: getKeys(match), end: match.end };
+    const { keys, end } = isFieldCode(match) ? extent : extendLabel(text, extent, matches);
+    const punctuation = /^[.,)]?\s?#?\s?([:;]\s?#?)?/.exec(text.slice(end))?.[0] ?? '';
     const hasColon = /[:;]/.test(punctuation);
     // In "Plan: Group Choice", "Group" is part of the value.
     if (previousLabel?.hasColon && !hasColon && !/^\W*\w*[\d§]/.test(text.slice(end))) continue;

@@ -12,7 +12,7 @@ import {
 import { type Cell, isOpenLabel } from './splitIntoCells';
 
 // Gaps are in line heights.
-const MAX_GAP_RIGHT = 30;
+const MAX_GAP_RIGHT = 70;
 const MAX_GAP_BELOW = 2.5;
 const MAX_GAP_ABOVE = 2;
 
@@ -43,7 +43,10 @@ function getValueText(cell: Cell): string {
 /** Where one phrase runs under several column headings, returns the words under `labelCell`. */
 function getColumnText(cells: Cell[], labelCell: Cell, cell: Cell): string {
   const isHeading = (other: Cell): boolean =>
-    isOpenLabel(other) && other.text.length > 2 && getHorizontalGap(other, cell) < 0;
+    isOpenLabel(other) &&
+    other.text.length > 2 &&
+    !(other.phrase === labelCell.phrase && /[/&]/.test(other.phrase.text)) &&
+    getHorizontalGap(other, cell) < 0;
   const leftHeading = listLeft(cells, labelCell).find(isHeading);
   const rightHeading = listRight(cells, labelCell).find(isHeading);
   if (!leftHeading && !rightHeading) return getValueText(cell);
@@ -66,13 +69,30 @@ function listCandidatesRight(cells: Cell[], labelCell: Cell): ValueCandidate[] {
   return neighbors.slice(0, strayMarkCount + 1).map((cell) => {
     const [cellAbove] = listAbove(cells, cell, 1);
     const isContested = cellAbove && isOpenLabel(cellAbove) && getMisalignment(cellAbove, cell) < 1;
-    const distanceCost = getHorizontalGap(labelCell, cell) * (hasColon ? 0.02 : 0.04);
+    const gap = (cell.left - labelCell.right) / getHeight(labelCell);
+    const distanceCost = Math.min(gap, 20) * (hasColon ? 0.02 : 0.04);
     return {
       cell,
       text: getValueText(cell),
       cost: (hasColon ? 0.1 : 0.5) + distanceCost + (isContested ? CONTESTED_COST : 0),
     };
   });
+}
+
+/** In a list of labels and values, what looks like `labelCell` and has text beside it is a label too. */
+function isUnknownLabel(cells: Cell[], labelCell: Cell, cell: Cell): boolean {
+  const hasValueOnRight = (origin: Cell): boolean =>
+    listRight(cells, origin)
+      .slice(0, 1)
+      .some((other) => !other.label && other.phrase !== origin.phrase && !isStrayMark(other));
+  const hasSameCase = /\p{Ll}/u.test(cell.text) === /\p{Ll}/u.test(labelCell.text);
+  return (
+    hasSameCase &&
+    !/\d/.test(cell.text) &&
+    getHeight(cell) < 1.3 * getHeight(labelCell) &&
+    hasValueOnRight(labelCell) &&
+    hasValueOnRight(cell)
+  );
 }
 
 /** `listFurther` continues in the direction from the label to the value. */
@@ -101,7 +121,10 @@ function listCandidatesInColumn(
       !isSameRow(leftCell, labelCell) &&
       getHorizontalGap(leftCell, cell) < (leftCell.label?.hasColon ? 8 : 3);
     const hasNearerLabel = gap > 0.8 && isOpenLabel(listFurther(cells, cell, gap * 0.6)[0]);
-    const contestCount = cellsBetween.length + Number(hasLabelOnLeft) + Number(hasNearerLabel);
+    const contestCount =
+      cellsBetween.length +
+      [hasLabelOnLeft, hasNearerLabel, isUnknownLabel(cells, labelCell, cell)].filter(Boolean)
+        .length;
     const text = getColumnText(cells, labelCell, cell);
     const misalignment = text.length < cell.text.length ? 0 : getMisalignment(labelCell, cell);
     return [

@@ -2,6 +2,7 @@ import type { FieldRule, FieldRules } from '../kinds/DocumentKind';
 import { collectParagraph } from '../layout/neighbors';
 import type { Reading, Readings } from '../Reading';
 import type { ScannedDocument } from '../ScannedDocument';
+import { parseText } from '../values/parseText';
 import {
   listValueCandidates,
   MAX_CONFIDENT_COST,
@@ -33,6 +34,15 @@ function getFullText(cells: Cell[], { cell, text }: ValueCandidate, rule: FieldR
   return [text, ...lines.slice(1).map((line) => line.text)].join('\n');
 }
 
+function isCredible(rule: FieldRule, { label }: Cell, { cost, text }: ValueCandidate): boolean {
+  const isInSentence = !label?.hasColon && (label?.isQualified || /^\p{Ll}/u.test(text));
+  if (isInSentence && !/\d.*\d.*\d|@/.test(text)) return false;
+  // Any words pass as free text, so only a clear label beside them is evidence.
+  return rule.parseValue === parseText
+    ? cost <= MAX_CONFIDENT_COST && !isInSentence
+    : cost <= MAX_COST;
+}
+
 function listAssignments(scan: ScannedDocument, rules: FieldRules, labelCell: Cell): Assignment[] {
   const keys = labelCell.label?.keys.filter((key) => key in rules) ?? [];
   if (keys.length === 0) return [];
@@ -40,8 +50,9 @@ function listAssignments(scan: ScannedDocument, rules: FieldRules, labelCell: Ce
     keys.flatMap((key) => {
       const rule = rules[key];
       const reading =
-        candidate.cost <= MAX_COST &&
-        rule?.parseValue?.(getFullText(scan.cells, candidate, rule), scan);
+        rule &&
+        isCredible(rule, labelCell, candidate) &&
+        rule.parseValue?.(getFullText(scan.cells, candidate, rule), scan);
       if (!reading) return [];
       const isDamaged = !reading.isConfident && !reading.ambiguousDate;
       return [

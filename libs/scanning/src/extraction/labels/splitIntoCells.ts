@@ -21,6 +21,13 @@ export function isOpenLabel(cell: Cell | undefined): boolean {
   );
 }
 
+/** True for the first word of "Your policy number:", and for an unknown language before a slash. */
+function isPartOfLabel(leadingText: string, { isQualified, hasColon }: Label): boolean {
+  return (
+    /^\D+\/ ?$/.test(leadingText) || (isQualified && hasColon && /^[^\s\d]+ $/.test(leadingText))
+  );
+}
+
 export function splitIntoCells(phrase: Phrase, matchLabels: TermMatcher<string | null>): Cell[] {
   const cells: Cell[] = [];
 
@@ -29,20 +36,20 @@ export function splitIntoCells(phrase: Phrase, matchLabels: TermMatcher<string |
     if (!label && !/[\p{L}\d]/u.test(text)) return;
     const span = { start: end - text.trimStart().length, end: start + text.trimEnd().length };
     const previous = cells.at(-1);
-    const cell = { ...slicePhrase(phrase, span), phrase, label, previous, next: undefined };
+    const cell = Object.assign(slicePhrase(phrase, span), {
+      phrase,
+      label,
+      previous,
+      next: undefined,
+    });
     if (previous) previous.next = cell;
     cells.push(cell);
   }
 
   let offset = 0;
   for (const label of findLabels(phrase.text, matchLabels)) {
-    // In "Your policy number:", the first word is part of the label.
     const start =
-      label.isQualified &&
-      label.hasColon &&
-      !/\s.*\s|\d/.test(phrase.text.slice(offset, label.start))
-        ? offset
-        : label.start;
+      offset === 0 && isPartOfLabel(phrase.text.slice(0, label.start), label) ? 0 : label.start;
     appendCell(offset, start);
     appendCell(start, label.end, label);
     offset = label.end;

@@ -30,12 +30,13 @@ function createPhrase(words: TextBox[]): Phrase {
 }
 
 function isWordSpace(word: TextBox, nextWord: TextBox): boolean {
-  // A monospaced font's space is wider than its letters are tall.
+  // A monospaced font's space is wider than its letters are tall, and wider still after a period.
   const characterWidth =
     (word.right - word.left + nextWord.right - nextWord.left) /
     (word.text.length + nextWord.text.length);
   return (
-    nextWord.left - word.right <= Math.max(getLineHeight(word, nextWord), 1.7 * characterWidth)
+    nextWord.left - word.right <=
+    Math.max(getLineHeight(word, nextWord), (/[.,]$/.test(word.text) ? 2.2 : 1.7) * characterWidth)
   );
 }
 
@@ -76,8 +77,9 @@ function joinFragments(fragments: Phrase[]): Phrase[] {
   return rows.flatMap(splitAtGaps);
 }
 
-/** Drops the underlines, leaders and table borders that recognizers report as text. */
+/** Drops the specks, underlines and table borders that recognizers report as text. */
 function cleanWordText(text: string): string {
+  if (!/[\p{L}\d/&#:<>«‹%+$£€–—-]/u.test(text)) return '';
   return text.slice(0, MAX_WORD_LENGTH).replace(/_+|\.{3,}|^\|+|\|+$/g, '');
 }
 

@@ -1,14 +1,10 @@
 import { findDates } from './findDates';
 import type { DateOrder } from './parseDate';
-import { findRegions, US_STATES_BY_CODE } from './regions';
-
-const STATE_AND_ZIP_PATTERN = new RegExp(
-  String.raw`[A-Za-z]{3}(, ?| (?!ID))(${[...US_STATES_BY_CODE.keys()].join('|')}),? \d{5}(?!\d)`,
-);
+import { findRegions, parseStateOfAddress } from './regions';
 
 /** Identifiers, agencies and abbreviations that only US documents have. */
 const US_TERM_PATTERN =
-  /\b(rx ?(bin|pcn|grp)|NAIC|NDC|NPI|DEA|CDC|FDA|DMV|USDA|USCIS|NASPHV|medicaid|real id|HMO|PPO)\b/i;
+  /\b(rx ?(bin|pcn|grp)|NAIC|NDC|NPI|DEA|CDC|FDA|DMV|USDA|USCIS|NASPHV|medicaid|medicare health|copay|real id|HMO|PPO)\b/i;
 
 const DAY_FIRST_PATTERNS = [
   /[£€] ?\d|\d ?€/,
@@ -39,7 +35,7 @@ function detectFromDates(lines: string[]): DateOrder | undefined {
 
 function detectFromOrigin(text: string): DateOrder | undefined {
   const orderFromTerms = chooseOrder(
-    STATE_AND_ZIP_PATTERN.test(text) || US_TERM_PATTERN.test(text),
+    parseStateOfAddress(text) !== undefined || US_TERM_PATTERN.test(text),
     DAY_FIRST_PATTERNS.some((pattern) => pattern.test(text)),
   );
   if (orderFromTerms) return orderFromTerms;

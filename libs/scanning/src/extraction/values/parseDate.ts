@@ -2,7 +2,7 @@ import { type IsoDate, isValidIsoDate } from '@hearthfile/domain';
 import { getDaysInMonth } from 'date-fns';
 import { compact, uniq } from 'es-toolkit';
 
-import type { Reading } from '../Reading';
+import { lowerConfidence, type Reading } from '../Reading';
 import { findDates, type PrintedDate } from './findDates';
 
 /** Some licenses last until the holder turns 65. */
@@ -77,21 +77,32 @@ export function parseDate(
   role: DateRole = 'any',
 ): Reading | undefined {
   const [printedDate] = findDates(text);
-  return printedDate && resolveDate(printedDate, role, context);
+  if (printedDate) return resolveDate(printedDate, role, context);
+  // In narrow type, a slash is read as 1 or 7, or not at all.
+  const [repairedDate] = findDates(
+    text.replace(/^(\d\d)[/17 .]?(\d\d)[/17 .]?((?:19|20)\d\d)\b/, '$1/$2/$3'),
+  );
+  return repairedDate && lowerConfidence(resolveDate(repairedDate, role, context));
 }
 
 export function parsePastDate(text: string, context: DateContext): Reading | undefined {
   return parseDate(text, context, 'past');
 }
 
-/** Reads the end of a period such as "03/01/2027 to 09/01/2027", and a card's "09/28". */
+/** Reads the second date of "03/01/2027 to 09/01/2027". */
+export function parsePeriodEnd(text: string, context: DateContext): Reading | undefined {
+  const [startDate, endDate] = findDates(text);
+  if (!startDate || !endDate) return undefined;
+  const isPeriod = /[-–—]|\b(to|through|thru|until|au|bis|al)\b/i.test(
+    text.slice(startDate.end, endDate.start),
+  );
+  return isPeriod ? resolveDate(endDate, 'expiry', context) : undefined;
+}
+
+/** Also reads the end of a period, and a card's "09/28". */
 export function parseExpiryDate(text: string, context: DateContext): Reading | undefined {
-  const [firstDate, secondDate] = findDates(text.replace(/^(\d\d) ?\/ ?(\d\d)$/, '$1/20$2'));
-  if (!firstDate) return undefined;
-  const isPeriod =
-    secondDate &&
-    /[-–—]|\b(to|through|thru|until|au|bis|al)\b/i.test(
-      text.slice(firstDate.end, secondDate.start),
-    );
-  return resolveDate(isPeriod ? secondDate : firstDate, 'expiry', context);
+  return (
+    parsePeriodEnd(text, context) ??
+    parseDate(text.replace(/^(\d\d) ?\/ ?(\d\d)$/, '$1/20$2'), context, 'expiry')
+  );
 }

@@ -1,10 +1,12 @@
 import { foldText } from '@hearthfile/domain';
 import { takeWhile } from 'es-toolkit';
 
-import type { Reading } from '../Reading';
+import { lowerConfidence, type Reading } from '../Reading';
 import { findDates } from './findDates';
 
 const MIN_IDENTIFIER_LENGTH = 4;
+/** A shorter identifier is probably one group of a longer one. */
+const MIN_CONFIDENT_LENGTH = 6;
 /** A word this long is a whole identifier. What follows it is a suffix or another field. */
 const COMPLETE_WORD_LENGTH = 8;
 const WORD_PATTERN = /^[A-Za-z\d]+([-./][A-Za-z\d]+)*$/;
@@ -24,8 +26,9 @@ function splitWords(text: string): string[] {
     .split(/[,;]? /);
 }
 
-/** Reads a number that may have letters and spaced groups: "D4820917", "XQH 123 456 789". */
-export function parseIdentifier(text: string): Reading | undefined {
+function readIdentifier(text: string, minConfidentLength: number): Reading | undefined {
+  // An amount this large would have separators.
+  if (/^\$\d{6}/.test(text)) return lowerConfidence(parseIdentifier(text.replace('$', 'S')));
   const words = splitWords(text);
   const [firstWord = '', ...otherWords] = words;
   if (!WORD_PATTERN.test(firstWord) || !/\d|^[A-Z]{1,5}$/.test(firstWord)) return undefined;
@@ -55,15 +58,21 @@ export function parseIdentifier(text: string): Reading | undefined {
     value,
     isConfident:
       value === printedValue &&
+      value.length >= minConfidentLength &&
       !hasUnreadDigits &&
       !LOOKALIKE_PATTERN.test(value) &&
       !/[./]|^\w | \w$/.test(value),
   };
 }
 
+/** Reads a number that may have letters and spaced groups: "D4820917", "XQH 123 456 789". */
+export function parseIdentifier(text: string): Reading | undefined {
+  return readIdentifier(text, MIN_CONFIDENT_LENGTH);
+}
+
 /** Reads a short code, which unlike an identifier may have no digits: "ADV", "01". */
 export function parseCode(text: string): Reading | undefined {
-  const identifier = parseIdentifier(text);
+  const identifier = readIdentifier(text, MIN_IDENTIFIER_LENGTH);
   if (identifier) return identifier;
   const [value = '', ...otherWords] = splitWords(text);
   if (!/^[A-Z\d][A-Z\d-]{1,14}$/.test(value)) return undefined;

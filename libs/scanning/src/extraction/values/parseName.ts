@@ -12,6 +12,8 @@ const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv)\.?$/i;
 const NAME_WORD_PATTERN = /^\p{Lu}[\p{L}'’-]*[.,]?$/u;
 const WELL_CASED_WORD_PATTERN =
   /^(\P{Ll}+|((Ma?c|D[aei]|L[ae]|\p{Lu}['’])?\p{Lu}\p{Ll}+[-.,]?)+)$/u;
+const UNPRONOUNCEABLE_PATTERN = /\b(?!sch|mc)[b-df-hj-np-tv-xz]{4}/i;
+const STREET_SUFFIX_PATTERN = / (st|rd|dr|ln|ct|road|drive)\.?$/i;
 const PARTICLES = new Set(
   splitTerms(
     'al, bin, da, de, del, della, den, der, di, dos, du, el, la, le, ten, ter, van, von, y',
@@ -24,20 +26,21 @@ const NON_NAME_WORDS = new Set(
   benefit, benefits, birth, blvd, capsule, capsules, card, care, center, centre, certificate, choice,
   claims, class, clinic, code, coinsurance, company, copay, copays, corp, county, coverage, customer,
   daily, date, deductible, dental, department, dependent, dependents, details, donor, dose, driver,
-  drivers, driving, drug, effective, emergency, epo, expires, family, federal, for, government,
+  drivers, driving, drug, effective, emergency, epo, expires, family, federal, first, for, government,
   group, health, healthcare, hmo, hospital, id, identification, identity, immunization, inc,
   information, insurance, insured, labs, licence, license, llc, ltd, medicaid, medical, medicare,
-  member, motor, mutual, name, names, national, nationality, network, none, not, number, of, office,
+  member, middle, motor, mutual, name, names, national, nationality, network, none, not, number, of, office,
   only, owner, passport, patient, pediatrics, pharmacy, plan, plus, policy, ppo, preferred, premium,
   prescription, primary, provider, record, refill, refills, registration, republic, rx, security,
   service, services, sex, signature, social, specialist, state, states, street, subscriber, surname,
   tablet, tablets, the, this, type, united, urgent, usa, vaccination, vaccine, valid, vehicle,
-  veteran, veterinary, vision, visit, your`),
+  veteran, veterinary, vision, visit, your, bundesrepublik, carte, certificat, documento,
+  pasaporte, passeport, permis, repubblica, republica, republique, vehicule`),
 );
 
 function capitalizeWord(word: string): string {
   if (/^(II|III|IV)$/.test(word)) return word;
-  return word.toLowerCase().replace(/(?<=^|[-'’.]|^mc)\p{L}/gu, (letter) => letter.toUpperCase());
+  return word.toLowerCase().replace(/(?<=^|[-'’.]|\bmc)\p{L}/gu, (letter) => letter.toUpperCase());
 }
 
 /** "MARY O'NEIL" becomes "Mary O'Neil". A word that has lowercase letters keeps its case. */
@@ -73,6 +76,7 @@ export function parseName(text: string): Reading | undefined {
     .slice(0, words.length + 1)
     .some((word) => NON_NAME_WORDS.has(foldText(word).replace(/\W/g, '')) && word !== 'and');
   if (
+    STREET_SUFFIX_PATTERN.test(text) ||
     isSentence ||
     hasNonNameWord ||
     words.length > MAX_NAME_WORD_COUNT ||
@@ -89,6 +93,7 @@ export function parseName(text: string): Reading | undefined {
     isConfident:
       words.length === printedWords.length &&
       words.join('').length > 2 &&
+      !UNPRONOUNCEABLE_PATTERN.test(words.join(' ')) &&
       words.every((word) => WELL_CASED_WORD_PATTERN.test(word) || PARTICLES.has(word)),
   };
 }
@@ -97,4 +102,9 @@ export function parseName(text: string): Reading | undefined {
 export function parseFullName(text: string): Reading | undefined {
   const reading = parseName(text.replace(/ (AND|OR) .*/, ''));
   return reading?.value.includes(' ') ? reading : undefined;
+}
+
+/** In "PETER, J" on the line for given names, the comma does not follow a surname. */
+export function parseGivenNames(text: string): Reading | undefined {
+  return parseName(text.replace(/ ?, ?/g, ' '));
 }

@@ -9,7 +9,7 @@ function indexByCode(list: string): Map<string, string> {
   return new Map(splitTerms(list).map((entry) => [entry.slice(0, 2), entry.slice(3)]));
 }
 
-export const US_STATES_BY_CODE = indexByCode(`AL Alabama, AK Alaska, AZ Arizona, AR Arkansas,
+const US_STATES_BY_CODE = indexByCode(`AL Alabama, AK Alaska, AZ Arizona, AR Arkansas,
   CA California, CO Colorado, CT Connecticut, DE Delaware, DC District of Columbia, FL Florida,
   GA Georgia, GU Guam, HI Hawaii, ID Idaho, IL Illinois, IN Indiana, IA Iowa, KS Kansas,
   KY Kentucky, LA Louisiana, ME Maine, MD Maryland, MA Massachusetts, MI Michigan, MN Minnesota,
@@ -18,6 +18,10 @@ export const US_STATES_BY_CODE = indexByCode(`AL Alabama, AK Alaska, AZ Arizona,
   PA Pennsylvania, PR Puerto Rico, RI Rhode Island, SC South Carolina, SD South Dakota,
   TN Tennessee, TX Texas, UT Utah, VT Vermont, VA Virginia, WA Washington, WV West Virginia,
   WI Wisconsin, WY Wyoming`);
+
+const STATE_AND_ZIP_PATTERN = new RegExp(
+  String.raw`[A-Za-z]{3}(?:, ?| (?!ID))(${[...US_STATES_BY_CODE.keys()].join('|')}),? \d{5}(?!\d)`,
+);
 
 const CANADIAN_PROVINCES_BY_CODE = indexByCode(`AB Alberta, BC British Columbia, MB Manitoba,
   NB New Brunswick, NL Newfoundland and Labrador, NS Nova Scotia, NT Northwest Territories,
@@ -115,4 +119,9 @@ export function parseCountry(text: string): Reading | undefined {
 /** Many passports print an adjective ("CANADIAN"), which no list here can confirm. */
 export function parseNationality(text: string): Reading | undefined {
   return parseCountry(text) ?? lowerConfidence(parseName(text.replace(/ ?\/.*/, '')));
+}
+
+/** Reads "Oregon" from "Salem, OR 97301". */
+export function parseStateOfAddress(text: string): Reading | undefined {
+  return createReading(US_STATES_BY_CODE.get(STATE_AND_ZIP_PATTERN.exec(text)?.[1] ?? ''), true);
 }
