@@ -72,6 +72,9 @@ export async function seedSampleFamily(
 ): Promise<void> {
   const vault = await openVault(services);
   for (const profile of SAMPLE_FAMILY) await seedProfile(vault, profile);
+  // This family has answered the one-time suggestion to keep a recovery code.
+  const { keyId } = await services.keyStore.create();
+  await vault.backupState.updateState(() => ({ keyId, savedKeyIds: [], promptedKeyIds: [keyId] }));
   await vault.close();
   await services.settingsStore.setItem('settings', JSON.stringify({ isFirstRunComplete: true }));
 }

@@ -52,21 +52,29 @@ function ProfileTile({ profile }: { profile: ProfileSummary }): ReactNode {
       onPress={() => navigation.navigate('Profile', { profileId: profile.id })}
       style={styles.tile}
     >
+      <View>
+        <Text weight="semibold">{profile.name}</Text>
+        <Text variant="caption" color="textMuted">
+          {joinDetails([profile.species ?? age, formatCount(profile.recordCount, 'record')])}
+        </Text>
+      </View>
       <View style={styles.tileHeader}>
         <ProfileAvatar profile={profile} size="grid" />
         <DueBadge profileId={profile.id} />
       </View>
-      <Text weight="semibold">{profile.name}</Text>
-      <Text variant="caption" color="textMuted">
-        {joinDetails([profile.species ?? age, formatCount(profile.recordCount, 'record')])}
-      </Text>
     </TouchableCard>
   );
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   grid: { gap: sizes.gridGap },
-  tile: { flexGrow: 1, padding: spacing.md },
+  // Reversed, so that a screen reader says the name before the badge.
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    padding: spacing.md,
+  },
   tileHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',
