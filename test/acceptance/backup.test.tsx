@@ -21,7 +21,7 @@ import { launchApp, openApp, setAppState } from './support/app';
 const PAUSED_MESSAGE = 'Backups paused: sign in and turn on the cloud drive';
 const MISSING_KEY_MESSAGE =
   "Your backup key isn't available on this device yet; make sure keychain sync is on";
-const UNSAVED_KEY_MESSAGE = 'A new phone couldn’t open your backups';
+const UNSAVED_KEY_MESSAGE = /^A new phone could not open these backups/;
 const POINT_ROW = '1 profile · 1 document';
 const GOOGLE_ACCOUNT = { cloudProvider: 'googleDrive', hasDriveConsent: true };
 
@@ -79,6 +79,29 @@ describe('acceptance check 11: a new phone restores the offered point', () => {
     screen.unmount();
     expect(await readVaultContents(await reopenVault({ ...oldPhone, ...newPhone }))).toEqual(
       await readVaultContents(oldPhone),
+    );
+  });
+
+  it('finds the restored record and its document in Search', async () => {
+    await startRestoreOnNewPhone(await createBackedUpPhone());
+
+    await selectTab('Search');
+    await enterText('Search everything', 'maya passport');
+
+    expect(await screen.findAllByRole('button', { name: /^Passport/ })).toHaveLength(2);
+  });
+
+  it('schedules the restored reminders', async () => {
+    const oldPhone = await createFamilyPhone();
+    const record = await addRecord(oldPhone, { expiresOn: '2099-06-01' });
+    await createPoint(oldPhone);
+
+    const { notificationScheduler } = await startRestoreOnNewPhone(oldPhone);
+
+    await waitFor(() =>
+      expect(notificationScheduler.pendingNotifications).toContainEqual(
+        expect.objectContaining({ recordId: record.id }),
+      ),
     );
   });
 });

@@ -65,8 +65,15 @@ test('acceptance check 11: a new phone offers the backup and restores all of it'
     'Biscuit',
     'Alder Street',
   ]) {
-    await expect(getControl(page, 'button', name)).toBeVisible();
+    await expect(page.getByRole('button', { name })).toBeVisible();
   }
+
+  await selectTab(page, 'Search');
+  await page.getByRole('searchbox').fill('carprofen');
+  await expect(getControl(page, 'button', 'Carprofen')).toBeVisible();
+  await expect
+    .poll(() => secondPhone.services.notificationScheduler.listPendingNotifications())
+    .not.toEqual([]);
 
   await page.goto('about:blank');
   const expectedHashes = await hashDocuments(phone);

@@ -1,10 +1,9 @@
-import { mock } from 'node:test';
-
 import { BackupService } from '@hearthfile/backup';
 import { openVault, type Vault } from '@hearthfile/vault';
 import { subMinutes } from 'date-fns';
 
 import { createHiddenCategoriesSetting } from '../../backup/createHiddenCategoriesSetting';
+import { runAtTime } from '../../backup/runAtTime';
 import type { BrowserPhone } from './BrowserPhone';
 
 export interface PastBackup {
@@ -23,13 +22,10 @@ export async function backUpSampleFamily(
   const backup = new BackupService(phone.services, vault, createHiddenCategoriesSetting());
 
   for (const { ageMinutes, changeVault } of pastBackups) {
-    mock.timers.enable({ apis: ['Date'], now: subMinutes(new Date(), ageMinutes) });
-    try {
+    await runAtTime(subMinutes(new Date(), ageMinutes), async () => {
       await changeVault?.(vault);
       await backup.backUpNow();
-    } finally {
-      mock.timers.reset();
-    }
+    });
   }
   const recoveryCode = await backup.keys.getRecoveryCode();
   await vault.close();

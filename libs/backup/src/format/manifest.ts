@@ -3,6 +3,7 @@ import { isoDateSchema, settingsSchema, timestampSchema } from '@hearthfile/doma
 import { type PointHeader, SNAPSHOT_SCHEMA_VERSION } from '@hearthfile/vault';
 import { z } from 'zod';
 
+import { concatenateBytes } from '../concatenateBytes';
 import type { BackupCipher } from './BackupCipher';
 import { CorruptFileError } from './CorruptFileError';
 
@@ -57,11 +58,7 @@ export async function encodeManifest(
     encodeUtf8(JSON.stringify(bodySchema.parse(body))),
     headerJson,
   );
-
-  const bytes = new Uint8Array(headerLine.length + encryptedBody.length);
-  bytes.set(headerLine);
-  bytes.set(encryptedBody, headerLine.length);
-  return bytes;
+  return concatenateBytes([headerLine, encryptedBody]);
 }
 
 /** The versions are checked first, because a later version may change the other fields. */

@@ -1,6 +1,7 @@
 import type { ContentDigest } from '@hearthfile/vault';
 
 import type { BackupContext } from '../BackupContext';
+import { concatenateBytes } from '../concatenateBytes';
 import type { BackupCipher } from '../format/BackupCipher';
 import { CorruptFileError } from '../format/CorruptFileError';
 
@@ -11,13 +12,14 @@ export async function downloadContent(
   digest: ContentDigest,
 ): Promise<Uint8Array> {
   const chunks = await cipher.listChunks([digest]);
-  const content = new Uint8Array(digest.byteSize);
-
-  for (const { name, byteSize, startOffset } of chunks) {
+  const parts: Uint8Array[] = [];
+  for (const { name, byteSize } of chunks) {
     const encrypted = await drive.getFile(name);
     if (encrypted.length !== byteSize) throw new CorruptFileError([name]);
-    content.set(await cipher.decryptBytes(encrypted, name, name), startOffset);
+    parts.push(await cipher.decryptBytes(encrypted, name, name));
   }
+
+  const content = concatenateBytes(parts);
   if ((await services.crypto.computeSha256(content)) !== digest.sha256) {
     throw new CorruptFileError(chunks.map((chunk) => chunk.name));
   }

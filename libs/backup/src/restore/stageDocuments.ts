@@ -1,7 +1,7 @@
 import { isDeviceError } from '@hearthfile/device';
 import { getToday, type VaultDocument } from '@hearthfile/domain';
-import { buildItemTree, findParent, type SnapshotRows } from '@hearthfile/vault';
-import { uniqBy } from 'es-toolkit';
+import { buildItemTree, findParent, type SnapshotRows, type StagingArea } from '@hearthfile/vault';
+import { countBy, uniqBy } from 'es-toolkit';
 
 import type { BackupContext } from '../BackupContext';
 import { CorruptFileError } from '../format/CorruptFileError';
@@ -19,12 +19,13 @@ import { reportProgressOrCancel, type RestoreOptions } from './RestoreOptions';
 async function stageDocument(
   context: BackupContext,
   point: OpenedPoint,
+  stagingArea: StagingArea,
   { sha256, sizeBytes }: VaultDocument,
 ): Promise<UnavailabilityReason | null> {
+  if (await stagingArea.hasIntactFile(sha256)) return null;
   try {
-    await context.vault.restores.stageFile(sha256, () =>
-      downloadContent(context, point.cipher, { sha256, byteSize: sizeBytes }),
-    );
+    const bytes = await downloadContent(context, point.cipher, { sha256, byteSize: sizeBytes });
+    await stagingArea.stageFile(sha256, bytes);
     return null;
   } catch (error) {
     if (error instanceof CorruptFileError) {
@@ -52,6 +53,16 @@ function describeUnavailableDocuments(
   });
 }
 
+/** Progress counts what a point's `documentCount` counts, so that the two numbers agree. */
+function listShownDocuments(
+  { profiles }: SnapshotRows,
+  documents: readonly VaultDocument[],
+): VaultDocument[] {
+  const photoIds = new Set(profiles.map((profile) => profile.photoId));
+  const attachments = documents.filter(({ id, deletedAt }) => !deletedAt && !photoIds.has(id));
+  return uniqBy(attachments, ({ profileId, sha256 }) => `${profileId} ${sha256}`);
+}
+
 /**
  * Downloads and verifies the files of `documents`, and resolves the SHA-256 of each that is
  * unavailable. Rejects if one of those is not soft-deleted, unless `options` allows skipping it.
@@ -63,16 +74,19 @@ export async function stageDocuments(
   options: RestoreOptions,
 ): Promise<Set<string>> {
   await context.vault.backupState.updateState(() => ({ stagedOn: getToday() }));
+  const stagingArea = await context.vault.restores.openStagingArea();
 
   const distinctDocuments = uniqBy(documents, (document) => document.sha256);
-  const totalCount = distinctDocuments.length;
+  const shownDocuments = listShownDocuments(point.rows, documents);
+  const shownCountsBySha256 = countBy(shownDocuments, (document) => document.sha256);
+  const totalCount = shownDocuments.length;
   const reasonsBySha256 = new Map<string, UnavailabilityReason>();
   let completedCount = 0;
   reportProgressOrCancel(options, { step: 'downloadingDocuments', completedCount, totalCount });
   await context.drive.runTransfers(distinctDocuments, async (document) => {
-    const reason = await stageDocument(context, point, document);
+    const reason = await stageDocument(context, point, stagingArea, document);
     if (reason) reasonsBySha256.set(document.sha256, reason);
-    completedCount += 1;
+    completedCount += shownCountsBySha256[document.sha256] ?? 0;
     reportProgressOrCancel(options, { step: 'downloadingDocuments', completedCount, totalCount });
   });
 

@@ -2,6 +2,7 @@ export type { BackupFile, LocalPoint, PointHeader, SavedShard } from './backupPo
 export type { BackupFailure, BackupState } from './backupStateRepository';
 export { buildItemTree, findParent, type VaultItem } from './itemTree';
 export type { RecoverableItem } from './recoverableItems';
+export type { StagingArea } from './restoreRepository';
 export type { ContentDigest, ShardDigest, Snapshot, VaultCounts } from './snapshotRepository';
 export {
   mergeShards,

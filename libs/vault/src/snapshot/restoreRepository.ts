@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit';
 import type { Connection } from '../database/Database';
 import { TABLE_NAMES } from '../database/tables';
 import { writeRows } from '../database/writeRows';
+import type { EncryptedDirectory } from '../files/EncryptedDirectory';
 import type { VaultContext } from '../repositories/VaultContext';
 import { hasPendingChanges } from './changeTracking';
 import { planRecovery } from './planRecovery';
@@ -11,14 +12,19 @@ import { removeRowsWhere } from './removeRowsWhere';
 import { selectVaultRows } from './selectVaultRows';
 import { omitDocuments, type SnapshotRows, toSnapshotRows, toVaultRows } from './snapshotRows';
 
+export interface StagingArea {
+  /** Whether the vault, or an earlier attempt, has an intact copy that needs no download. */
+  hasIntactFile(sha256: string): Promise<boolean>;
+  stageFile(sha256: string, bytes: Uint8Array): Promise<void>;
+}
+
 /** Files wait in a staging directory, so the vault changes only in the final transaction. */
 export interface RestoreRepository {
-  /** Calls `downloadFile` only if neither the vault nor an earlier attempt has an intact copy. */
-  stageFile(sha256: string, downloadFile: () => Promise<Uint8Array>): Promise<void>;
+  openStagingArea(): Promise<StagingArea>;
   /** Deletes staged files, and stored files that no row references. */
   deleteUnusedFiles(): Promise<void>;
   /**
-   * Replaces every row. The file of each document must be staged.
+   * Replaces every row. The file of each document must be stored or staged.
    * With `isBackupRequired`, rejects if the vault has a change that no restore point holds.
    */
   replaceRows(rows: SnapshotRows, options: { isBackupRequired: boolean }): Promise<void>;
@@ -26,7 +32,7 @@ export interface RestoreRepository {
   listRecoverableItems(pointRows: SnapshotRows): Promise<RecoverableItem[]>;
   /** The rows that `recoverItems` would write. */
   planRecovery(pointRows: SnapshotRows, itemIds: readonly string[]): Promise<SnapshotRows>;
-  /** The file of each planned document must be staged or among `skippedSha256s`. */
+  /** The file of each planned document must be stored, staged or in `skippedSha256s`. */
   recoverItems(
     pointRows: SnapshotRows,
     itemIds: readonly string[],
@@ -46,15 +52,14 @@ export function createRestoreRepository({
   const { originals } = fileStore;
   const staging = originals.withDirectory(`${originals.directory}-staging`);
 
-  async function listStagedNames(): Promise<string[]> {
-    const hasDirectory = await fileSystem.pathExists(staging.directory);
-    return hasDirectory ? fileSystem.listDirectory(staging.directory) : [];
+  async function listFileNames({ directory }: EncryptedDirectory): Promise<Set<string>> {
+    return new Set(await fileSystem.listDirectory(directory));
   }
 
   /** Never replaces an intact file. Rejects with `notFound` unless every document has its file. */
   async function moveStagedFiles({ documents }: SnapshotRows): Promise<void> {
-    const storedNames = new Set(await fileSystem.listDirectory(originals.directory));
-    const stagedNames = new Set(await listStagedNames());
+    const storedNames = await listFileNames(originals);
+    const stagedNames = await listFileNames(staging);
 
     for (const name of uniq(documents.map((document) => document.sha256))) {
       if (storedNames.has(name)) {
@@ -70,11 +75,21 @@ export function createRestoreRepository({
   }
 
   return {
-    async stageFile(sha256, downloadFile) {
-      if (await originals.readFileIfIntact(sha256)) return;
-      if (await staging.readFileIfIntact(sha256)) return;
+    async openStagingArea() {
       await fileSystem.createDirectory(staging.directory);
-      await staging.writeFile(sha256, await downloadFile());
+      const existingNames = new Set([
+        ...(await listFileNames(originals)),
+        ...(await listFileNames(staging)),
+      ]);
+      return {
+        async hasIntactFile(sha256) {
+          if (!existingNames.has(sha256)) return false;
+          const bytes =
+            (await originals.readFileIfIntact(sha256)) ?? (await staging.readFileIfIntact(sha256));
+          return bytes !== null;
+        },
+        stageFile: (sha256, bytes) => staging.writeFile(sha256, bytes),
+      };
     },
 
     async deleteUnusedFiles() {

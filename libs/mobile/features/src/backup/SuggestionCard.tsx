@@ -20,7 +20,7 @@ export function SuggestionCard({ action, onDismiss, children }: SuggestionCardPr
           <View style={styles.mainButton}>
             <Button {...action} />
           </View>
-          <Button variant="plain" label="Not now" onPress={onDismiss} />
+          <Button variant="plain" label="Dismiss" onPress={onDismiss} />
         </View>
       </View>
     </Card>

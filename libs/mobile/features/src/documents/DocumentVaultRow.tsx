@@ -4,6 +4,7 @@ import Files from 'lucide-react-native/icons/files';
 import type { ReactNode } from 'react';
 
 import { useVaultQuery } from '../app/vaultQueries';
+import { abbreviateMinutes } from '../backup/status/describeStatus';
 import { useStatusTexts } from '../backup/status/useStatusTexts';
 import { useAppNavigation } from '../navigation/routes';
 
@@ -19,7 +20,7 @@ export function DocumentVaultRow(): ReactNode {
       title="Document vault"
       subtitle={
         documentCount !== undefined &&
-        joinDetails([formatCount(documentCount, 'document'), backupStatus.title])
+        joinDetails([formatCount(documentCount, 'document'), abbreviateMinutes(backupStatus.title)])
       }
       onPress={() => navigation.navigate('DocumentVault')}
     />

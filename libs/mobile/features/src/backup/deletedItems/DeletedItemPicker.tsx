@@ -44,8 +44,7 @@ export function DeletedItemPicker({ deletedItems }: { deletedItems: DeletedItems
       <CardList
         header={
           <Text variant="secondary" color="textMuted" style={styles.introduction}>
-            Choose what to bring back. Each item returns with its documents and history, and nothing
-            else changes.
+            Each item returns with its documents and history, and nothing else changes.
           </Text>
         }
         sections={sections}

@@ -36,7 +36,7 @@ export function DeletedItemsScreen({ route, navigation }: ScreenProps<'DeletedIt
         <EmptyState
           icon={SearchCheck}
           title="Nothing to bring back"
-          message="Everything in this backup is still in your vault. Try one from before you deleted it."
+          message="Everything in this backup is still in your vault. If something is missing, try an earlier one."
           action={{ label: 'Choose another backup', onPress: navigation.goBack }}
         />
       </ScreenScrollView>

@@ -9,7 +9,7 @@ import {
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Printer from 'lucide-react-native/icons/printer';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useVaultMutation } from '../../app/vaultQueries';
 import { useLockMethod } from '../../lock/useLockMethod';
@@ -20,9 +20,11 @@ import { RecoveryCodeCard } from './RecoveryCodeCard';
 import { useRecoveryCodePrinting, useRecoveryCodeReveal } from './useRecoveryCode';
 
 export function RecoveryCodeScreen(): ReactNode {
+  const navigation = useAppNavigation();
   const lockMethod = useLockMethod();
   const reveal = useRecoveryCodeReveal();
-  const code = reveal.data;
+  const { data: code, reset: hideCode } = reveal;
+  useEffect(() => navigation.addListener('blur', hideCode), [hideCode, navigation]);
 
   const footer = code ? (
     <RecoveryCodeActions code={code} />

@@ -19,8 +19,8 @@ export function UnsavedKeyBanner(): ReactNode {
     <Banner
       tone="warning"
       icon={KeyRound}
-      title="A new phone couldn’t open your backups"
-      message="Save their key in your password manager, or keep your recovery code."
+      title="Your backup key is only on this phone"
+      message="A new phone could not open these backups. Save the key in your password manager, or keep your recovery code."
       action={{ label: 'Save backup key', onPress: () => saveKey() }}
     />
   );

@@ -7,7 +7,7 @@ export function describeKeyImport(result: KeyImportResult): string | undefined {
       return undefined;
     case 'tooShort':
     case 'tooLong':
-      return `A recovery code has ${RECOVERY_CODE_CHARACTER_COUNT} letters and numbers. This has ${result.characterCount}.`;
+      return `The code has ${RECOVERY_CODE_CHARACTER_COUNT} letters and numbers. This has ${result.characterCount}.`;
     case 'invalidCharacter':
       return `A recovery code never has “${result.character}” in it.`;
     case 'invalidLastCharacter':

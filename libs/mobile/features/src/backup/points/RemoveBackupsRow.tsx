@@ -1,10 +1,11 @@
 import { formatCount, joinDetails } from '@hearthfile/domain';
-import { Banner, Button, Card, Row, Sheet, useShowToast } from '@hearthfile/ui';
+import { Banner, Button, Card, createStyles, Row, Sheet, useShowToast } from '@hearthfile/ui';
 import { useMutation } from '@tanstack/react-query';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { useToday } from '../../app/useToday';
 import { useVaultQuery } from '../../app/vaultQueries';
@@ -56,12 +57,13 @@ export function RemoveBackupsRow({ phone }: { phone: PhoneBackups }): ReactNode 
 }
 
 function PhoneComparison({ phone }: { phone: PhoneBackups }): ReactNode {
+  const styles = useStyles();
   const today = useToday();
   const hasOwnBackup = useBackupStatus(({ lastBackupAt }) => lastBackupAt !== null);
   const { data: counts } = useVaultQuery(['counts'], (vault) => vault.snapshots.countContents());
   const header = phone.points.find((point) => point.header)?.header;
   return (
-    <>
+    <View style={styles.comparison}>
       <Card>
         <Row
           icon={Smartphone}
@@ -83,6 +85,10 @@ function PhoneComparison({ phone }: { phone: PhoneBackups }): ReactNode {
           message="This phone hasn’t finished a backup of its own yet. It’s safer to wait for that."
         />
       )}
-    </>
+    </View>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  comparison: { gap: spacing.md, marginBottom: spacing.md },
+}));

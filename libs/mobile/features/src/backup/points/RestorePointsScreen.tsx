@@ -92,7 +92,7 @@ function EmptyPointList({ query }: { query: UseQueryResult }): ReactNode {
     <EmptyState
       icon={History}
       title="No backups found yet"
-      message={`On a new phone, they can take a few minutes to show up. Check that it uses the same ${driveName} account as your old one.`}
+      message={`On a new phone, they can take a few minutes to show up. Use the same ${driveName} account as before.`}
       action={{ label: 'Look again', onPress: () => void query.refetch() }}
     />
   );

@@ -94,7 +94,11 @@ export function RestoreFailureView({ failure, onRetry }: RestoreFailureViewProps
       message={`${advice} Nothing on this phone has changed.`}
       buttons={
         <>
-          <Button label="Try again" onPress={() => onRetry()} />
+          <Button
+            variant={failure.code === 'corrupt' ? 'secondary' : 'primary'}
+            label="Try again"
+            onPress={() => onRetry()}
+          />
           {failure.code === 'backupFailed' && (
             <Button
               variant="danger"

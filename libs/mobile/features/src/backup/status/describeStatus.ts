@@ -44,6 +44,11 @@ export function describeStatus(status: BackupStatus, driveName: string, now: Dat
   }
 }
 
+/** "Backed up 2 min ago", for a row that has little room. */
+export function abbreviateMinutes(title: string): string {
+  return title.replace(/minutes?/, 'min');
+}
+
 /** `detail` is empty when the title says everything. */
 export function describePause(reason: PauseReason, driveName: string): StatusTexts {
   const textsByReason = {
@@ -51,7 +56,7 @@ export function describePause(reason: PauseReason, driveName: string): StatusTex
     refused: { title: SIGN_IN_TITLE, detail: '' },
     driveFull: {
       title: SIGN_IN_TITLE,
-      detail: `Your ${driveName} is full. Free up some space there.`,
+      detail: `Your ${driveName} is full.`,
     },
     timeout: {
       title: `Backups paused: ${driveName} isn’t responding`,
