@@ -1,4 +1,5 @@
 import { selectTab, waitForText } from '@hearthfile/test/e2e/support/actions';
+import { DEFAULT_SEARCH_LIMIT } from '@hearthfile/vault';
 
 import type { Scene, Scenes } from '../Scene';
 
@@ -21,8 +22,18 @@ export const scenes: Scenes = {
   results: createSearchScene('lakeside', 'Dr. Amara Osei'),
   masked: createSearchScene('passport number', '••••'),
   profile: createSearchScene('rosa', 'Person profile'),
-  truncated: createSearchScene('a', 'Show more'),
   'no-results': createSearchScene('zebra', 'No results'),
+
+  truncated: async (context) => {
+    await createSearchScene('medical', 'best matches')(context);
+    const { page } = context;
+    // The list renders its last rows after the first scroll.
+    await page
+      .getByRole('button')
+      .nth(DEFAULT_SEARCH_LIMIT + 2)
+      .waitFor();
+    await page.getByText('Show more').scrollIntoViewIfNeeded();
+  },
 
   error: async (context) => {
     await openSearch(context);

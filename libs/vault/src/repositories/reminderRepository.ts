@@ -6,8 +6,10 @@ import {
   toIsoDate,
   type VaultRecord,
 } from '@hearthfile/domain';
+import { sortBy } from 'es-toolkit';
 
 import type { Connection } from '../database/Database';
+import { selectJson } from '../database/selectJson';
 import { selectRows } from '../database/selectRows';
 import { writeRows } from '../database/writeRows';
 import type { VaultContext } from './VaultContext';
@@ -38,9 +40,13 @@ export interface ReminderRepository {
 
 function buildReminderQuery(condition: string): string {
   return `
-    SELECT reminders.*, profileId, typeCode, "values", expiresOn, reminderDays
+    SELECT json_group_array(json_object(
+      'id', reminders.id, 'recordId', recordId, 'fireAt', fireAt, 'state', state,
+      'notificationId', notificationId, 'profileId', profileId, 'typeCode', typeCode,
+      'values', json("values"), 'expiresOn', expiresOn, 'reminderDays', reminderDays
+    )) AS json
     FROM records JOIN reminders ON reminders.recordId = records.id
-    WHERE expiresOn IS NOT NULL AND deletedAt IS NULL AND ${condition} ORDER BY expiresOn`;
+    WHERE expiresOn IS NOT NULL AND deletedAt IS NULL AND ${condition}`;
 }
 
 const SELECT_REMINDERS = buildReminderQuery('TRUE');
@@ -54,7 +60,7 @@ const UPDATE_SCHEDULE = `
 
 /** A course of medication that ends before its reminder fires needs no refill either. */
 function isApplicable(reminder: ReminderSummary, today: IsoDate): boolean {
-  const fireDate = toIsoDate(new Date(reminder.fireAt));
+  const fireDate = reminder.values.endDate ? toIsoDate(new Date(reminder.fireAt)) : today;
   return !getRecordStatus(reminder, fireDate > today ? fireDate : today)?.isInactive;
 }
 
@@ -71,21 +77,24 @@ export async function findReminder(
 }
 
 export function createReminderRepository({ database }: VaultContext): ReminderRepository {
-  return {
-    async listReminders() {
-      const today = getToday();
-      const reminders = await database.runRead((connection) =>
-        selectRows<ReminderSummary>(connection, SELECT_REMINDERS),
-      );
-      return reminders.filter((reminder) => isApplicable(reminder, today));
-    },
+  async function readReminders(
+    today: IsoDate,
+    sql: string,
+    parameters?: string[],
+  ): Promise<ReminderSummary[]> {
+    const reminders = await database.runRead((connection) =>
+      selectJson<ReminderSummary[]>(connection, sql, parameters),
+    );
+    return sortBy(
+      reminders.filter((reminder) => isApplicable(reminder, today)),
+      ['expiresOn'],
+    );
+  }
 
-    async listDueReminders(today) {
-      const reminders = await database.runRead((connection) =>
-        selectRows<ReminderSummary>(connection, SELECT_DUE_REMINDERS, [today]),
-      );
-      return reminders.filter((reminder) => isApplicable(reminder, today));
-    },
+  return {
+    listReminders: () => readReminders(getToday(), SELECT_REMINDERS),
+
+    listDueReminders: (today) => readReminders(today, SELECT_DUE_REMINDERS, [today]),
 
     setDismissed(recordId, isDismissed) {
       return database.commitChange(async (connection) => {

@@ -7,7 +7,7 @@ import type { SearchTerm } from './parseQuery';
 /** A match within this many characters of the start is visible without cutting the start. */
 const MAX_UNCUT_LEAD_LENGTH = 32;
 const CUT_LEAD_LENGTH = 16;
-const EXCERPT_LENGTH = 90;
+const EXCERPT_LENGTH = 72;
 const MAX_WORD_LENGTH = 16;
 const LOW_SURROGATE_PATTERN = /^[\udc00-\udfff]/;
 
@@ -60,6 +60,6 @@ export function buildMatchExcerpt(
   terms: readonly SearchTerm[],
   options: ExcerptOptions,
 ): TextSegment[] {
-  const matchIndex = text.length > MAX_UNCUT_LEAD_LENGTH ? findBestMatchIndex(text, terms) : null;
+  const matchIndex = text.length > EXCERPT_LENGTH ? findBestMatchIndex(text, terms) : null;
   return buildExcerpt(text, matchIndex ?? 0, options);
 }

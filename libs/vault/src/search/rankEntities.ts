@@ -21,6 +21,9 @@ const WORD_TIERS: readonly WordTier[] = [
   { columns: 'title keywords details recognizedText' },
 ];
 
+/** A longer query is a pasted sentence. It has few matches, and each tier takes longer. */
+const MAX_TITLE_TERM_COUNT = 4;
+
 // An entity gets a new entryId on each save, so the most recently saved comes first.
 const SELECT_WORD_MATCHES = `
   SELECT entityId FROM wordIndex(?) JOIN searchEntries ON entryId = wordIndex.rowid
@@ -76,7 +79,10 @@ async function listWordTiers(
   const nameTier = { columns: 'profileName' };
   const nameMatches = await connection.execute(buildWordStatement(terms, nameTier, 1));
   if (nameMatches.length > 0) return [...WORD_TIERS, nameTier];
-  return WORD_TIERS.map((tier) => ({ ...tier, columns: `profileName ${tier.columns}` }));
+  const tiers = WORD_TIERS.filter(
+    ({ columns }) => terms.length <= MAX_TITLE_TERM_COUNT || columns.includes('details'),
+  );
+  return tiers.map((tier) => ({ ...tier, columns: `profileName ${tier.columns}` }));
 }
 
 /** Resolves the ids of the best `limit` entities that match all `terms`. */

@@ -175,7 +175,7 @@ describe('searched text', () => {
       {
         title: 'Passport · Scan.jpg',
         snippet:
-          'In the document: …to the ward at [Lakeside] on Oct 7. The patient rested. The patient rested. The patient rested.…',
+          'In the document: …to the ward at [Lakeside] on Oct 7. The patient rested. The patient rested.…',
       },
     ]);
   });

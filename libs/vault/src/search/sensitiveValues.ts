@@ -1,6 +1,7 @@
 import { listFilledFields, maskValue, type TypedValues } from '@hearthfile/domain';
 
 import type { Connection } from '../database/Database';
+import { selectJson } from '../database/selectJson';
 import { selectRows } from '../database/selectRows';
 import type { VaultRows } from '../database/tables';
 import { normalizeText } from './normalizeText';
@@ -36,6 +37,12 @@ const SELECT_REVISION_VALUES = `
   SELECT records.id, typeCode, recordRevisions."values"
   FROM recordRevisions JOIN records ON records.id = recordId
   WHERE recordRevisions.id IN (SELECT value FROM json_each(?))`;
+
+const SELECT_VALUES = `
+  SELECT json_group_array(json_object(
+    'recordId', recordId, 'canonicalText', canonicalText, 'mask', mask, 'scope', scope
+  )) AS json
+  FROM sensitiveValues`;
 
 const INSERT_VALUES = `
   INSERT OR IGNORE INTO sensitiveValues (recordId, canonicalText, mask, scope)
@@ -77,5 +84,5 @@ export async function storeSensitiveValues(
 }
 
 export function selectSensitiveValues(connection: Connection): Promise<SensitiveValue[]> {
-  return selectRows(connection, 'SELECT * FROM sensitiveValues');
+  return selectJson(connection, SELECT_VALUES);
 }

@@ -18,7 +18,7 @@ export function NotificationSyncRunner(): null {
   useEffect(() => {
     const onError = (): void =>
       showToast({
-        message: 'Couldn’t set up notifications. Your reminders still show in the app.',
+        message: 'Couldn’t set up notifications for your reminders.',
         isError: true,
       });
     syncRef.current = startNotificationSync({ vault, scheduler, onError });

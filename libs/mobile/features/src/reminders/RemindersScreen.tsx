@@ -11,7 +11,7 @@ import {
 import { useFocusEffect } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 
 import { useToday } from '../app/useToday';
 import { useAppNavigation } from '../navigation/routes';
@@ -28,6 +28,10 @@ export function RemindersScreen(): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
   useFocusEffect(useCallback(() => setIsEditing(false), []));
   const query = useReminders();
+  const sections = useMemo(
+    () => groupByUrgency(query.data?.activeReminders ?? [], today),
+    [query.data, today],
+  );
   if (!query.data) return <FallbackPage query={query} tabTitle="Reminders" />;
 
   const { activeReminders, dismissedReminders } = query.data;
@@ -56,7 +60,7 @@ export function RemindersScreen(): ReactNode {
             <PermissionBanner hasReminders={hasReminders} />
           </>
         }
-        sections={groupByUrgency(activeReminders, today)}
+        sections={sections}
         getKey={(reminder) => reminder.id}
         renderRow={(reminder) => (
           <ReminderRow

@@ -42,7 +42,6 @@ export const SearchResultRow = memo(function SearchResultRow({
       subtitle={
         result.snippet.length > 0 && <MarkedText segments={result.snippet} variant="caption" />
       }
-      maxSubtitleLineCount={3}
       onPress={openResult}
     />
   );
