@@ -1,11 +1,11 @@
 import type { SqlStatement } from '@hearthfile/device';
-import { difference, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import type { SearchItem } from './listSearchItems';
-import { normalizeText, splitTokens } from './normalizeText';
+import { normalizeText } from './normalizeText';
 
-/** Punctuation within a word, and the spacing around a group of digits. */
-const COMPOUND_SEPARATOR_PATTERN = /[- ]{1,3}(?=\d)|(\d)[- ]{1,3}|-/g;
+const DIGIT_GROUP_PATTERN = /[- ]{0,3}(\d+)[- ]{0,3}/g;
+const HYPHENATED_WORD_PATTERN = /(?<!\S)-*[^-\s]+-+[^-\s]\S*/g;
 
 const INSERT_ENTRIES = `
   INSERT INTO searchEntries (entityId, profileName)
@@ -27,13 +27,19 @@ interface IndexRows {
   trigramRow: string[];
 }
 
-/** "Wi-Fi" has the tokens "wi" and "fi", and the compound "wifi". */
-function splitText(text: string): { tokens: string[]; compounds: string[] } {
-  const normalizedText = normalizeText(text);
-  return {
-    tokens: splitTokens(normalizedText),
-    compounds: normalizedText.replace(COMPOUND_SEPARATOR_PATTERN, '$1').match(/\S+/g) ?? [],
-  };
+/** Sets each group of digits off with hyphens, which makes one word of "XQH 123 456789". */
+function hyphenateText(text: string): string {
+  return normalizeText(text).replace(DIGIT_GROUP_PATTERN, '-$1-');
+}
+
+/** The tokenizer splits "wi-fi" into "wi" and "fi". This appends the compound, "wifi". */
+function toWordText(hyphenatedText: string): string {
+  const hyphenatedWords = hyphenatedText.match(HYPHENATED_WORD_PATTERN) ?? [];
+  return `${hyphenatedText} ${hyphenatedWords.join(' ').replaceAll('-', '')}`;
+}
+
+function toTrigramText(hyphenatedText: string): string {
+  return uniq(hyphenatedText.replaceAll('-', '').split(/\s/)).join(' ');
 }
 
 /** The texts for the columns `title`, `keywords`, `details` and `recognizedText`. */
@@ -52,16 +58,11 @@ function listColumnTexts({
 
 function buildIndexRows(item: SearchItem, profileName = ''): IndexRows {
   const { id } = item.target;
-  const columns = [profileName, ...listColumnTexts(item)].map(splitText);
+  const columns = [profileName, ...listColumnTexts(item)].map(hyphenateText);
   return {
     entryRow: [id, profileName],
-    wordRow: [
-      id,
-      ...columns.map(({ tokens, compounds }) =>
-        tokens.concat(difference(compounds, tokens)).join(' '),
-      ),
-    ],
-    trigramRow: [id, uniq(columns.flatMap(({ compounds }) => compounds)).join(' ')],
+    wordRow: [id, ...columns.map(toWordText)],
+    trigramRow: [id, toTrigramText(columns.join(' '))],
   };
 }
 

@@ -1,18 +1,12 @@
 import { foldText } from '@hearthfile/domain';
 
-const PUNCTUATION_PATTERN = /[^a-z\d\s\p{L}\p{N}\p{M}\p{So}]/gu;
+const PUNCTUATION_PATTERN = /[^a-z\d \t\r\n\p{L}\p{N}\p{M}\p{So}]/gu;
 /** Kana, Han ideographs and emoji, which are written without spaces. */
 const UNSPACED_CHARACTER_PATTERN = /[\u3040-\u30ff\u3400-\u9fff]|[\ud800-\udbff][\udc00-\udfff]/g;
-const TOKEN_PATTERN = /\d+|[^-\s\d]+/g;
 
 /** Folds `text` and replaces all punctuation with hyphens, which leaves no FTS5 or RegExp syntax. */
 export function normalizeText(text: string): string {
   return foldText(text)
     .replace(PUNCTUATION_PATTERN, '-')
     .replace(UNSPACED_CHARACTER_PATTERN, '-$&-');
-}
-
-/** A token is a run of letters, a run of digits, or one character of a script that has no spaces. */
-export function splitTokens(normalizedText: string): string[] {
-  return normalizedText.match(TOKEN_PATTERN) ?? [];
 }

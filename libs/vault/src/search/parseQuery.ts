@@ -1,10 +1,12 @@
 import { uniqBy } from 'es-toolkit';
 
-import { normalizeText, splitTokens } from './normalizeText';
+import { normalizeText } from './normalizeText';
 
 export const MAX_QUERY_LENGTH = 100;
 
 const TRIGRAM_LENGTH = 3;
+/** A run of digits or of letters, as in `wordIndex`. */
+const TOKEN_PATTERN = /\d+|[^-\s\d]+/g;
 const POSSESSIVE_PATTERN = /(\S)['’]s(?=\s|$)/gi;
 
 /** One word of a query. */
@@ -38,7 +40,7 @@ export function parseQuery(query: string): SearchTerm[] {
   const text = query.trim().slice(0, MAX_QUERY_LENGTH).replace(POSSESSIVE_PATTERN, '$1');
   const tokenLists = normalizeText(text)
     .split(/\s+/)
-    .map(splitTokens)
+    .map((word): string[] => word.match(TOKEN_PATTERN) ?? [])
     .filter((tokens) => tokens.length > 0);
   return uniqBy(tokenLists, (tokens) => tokens.join()).map(buildTerm);
 }

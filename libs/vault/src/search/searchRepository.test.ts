@@ -80,6 +80,12 @@ describe('matching', () => {
     expect(await searchVault(query)).toEqual([]);
   });
 
+  it('treats a Unicode line separator as a space', async () => {
+    await saveRecord({ notes: 'Back\u2028door' });
+
+    expect(await searchVault('do')).toEqual([{ title: 'Passport', snippet: 'Back [do]or' }]);
+  });
+
   it('resolves for any query', async () => {
     await saveRecord({ notes: 'Zoë O’Brien 予防接種 0.5 mg' });
     const syntax = fc.constantFrom(...'"*^:(){}[]+-\\%_\' \0\ud800e0', 'AND', 'OR', 'NOT', 'NEAR');

@@ -60,6 +60,20 @@ it('follows a record that moves to another profile', async () => {
   expect(await searchKinds('elena lakeside')).toEqual(['record', 'document']);
 });
 
+it('leaves the index unchanged when the transaction fails', async () => {
+  const { sqlDatabase } = phone.services;
+  const { execute } = sqlDatabase;
+  jest
+    .spyOn(sqlDatabase, 'execute')
+    .mockImplementation((statement) =>
+      statement.sql === 'COMMIT' ? Promise.reject(new Error('disk full')) : execute(statement),
+    );
+
+  await expect(vault.deletions.deleteRecord(record.id)).rejects.toThrow('disk full');
+
+  expect(await searchKinds('lakeside')).toEqual(['record', 'document']);
+});
+
 it('omits a profile photo', async () => {
   const photo = buildDocument('photo', { fileName: 'Portrait.jpg' });
 

@@ -5,7 +5,7 @@ import {
   getReminderUrgency,
   type IsoDate,
 } from '@hearthfile/domain';
-import { type Action, Badge, Row, TextButton } from '@hearthfile/ui';
+import { type Action, Badge, Row, TextButton, useIsLargeText } from '@hearthfile/ui';
 import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../navigation/routes';
@@ -23,13 +23,14 @@ interface ReminderRowProps {
 
 export function ReminderRow({ reminder, today, action }: ReminderRowProps): ReactNode {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { recordId, typeCode, expiresOn, state } = reminder;
   const title = getRecordTitle(reminder);
   const urgency = getReminderUrgency(reminder, today);
 
   return (
     <Row
-      leading={<RecordTypeTile recordType={getRecordType(typeCode)} />}
+      leading={!isLargeText && <RecordTypeTile recordType={getRecordType(typeCode)} />}
       title={title}
       titleColor={urgency === 'overdue' && state !== 'dismissed' ? 'danger' : 'text'}
       subtitle={getReminderSubtitle(reminder)}
