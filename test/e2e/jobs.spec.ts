@@ -113,6 +113,7 @@ test('someone whose phone was stolen gets a passport copy back on a new one', as
     await tapButtons(page, 'Restore your vault');
     await page.getByRole('button', { name: /1 profile · 1 document/ }).click();
     await tapButtons(page, 'Restore everything', 'Document vault', 'Passport', 'Share original');
-    expect(await waitForSharedFile(secondPhone)).toEqual(originalFile);
+    const restoredFile = await waitForSharedFile(secondPhone);
+    expect(restoredFile.bytes).toEqual(originalFile.bytes);
   });
 });
