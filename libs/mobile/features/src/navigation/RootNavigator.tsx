@@ -41,7 +41,7 @@ function useNavigationTheme(): Theme {
 export function RootNavigator(): ReactNode {
   const [isFirstRunComplete] = useSetting('isFirstRunComplete');
   return (
-    <NavigationContainer theme={useNavigationTheme()}>
+    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {isFirstRunComplete ? (
           <Stack.Screen name="Tabs" component={TabNavigator} />
