@@ -51,6 +51,19 @@ async function openPreview(buttonName = 'Preview') {
   await screen.findByTestId('pdfViewer');
 }
 
+/** Presses Share PDF and holds its first conversion. Resolves the function that resumes it. */
+async function shareWithPendingConversion({ htmlToPdfConverter }) {
+  const { convertHtml } = htmlToPdfConverter;
+  let resumeConversion;
+  jest.spyOn(htmlToPdfConverter, 'convertHtml').mockImplementationOnce(async (html, layout) => {
+    await new Promise((resolve) => (resumeConversion = resolve));
+    return convertHtml(html, layout);
+  });
+  await pressButton('Share PDF');
+  await waitFor(() => expect(resumeConversion).toBeDefined());
+  return resumeConversion;
+}
+
 function listCacheEntries(phone) {
   return readdirSync(`${phone.rootDirectory}/cache`);
 }
@@ -153,16 +166,7 @@ it('keeps a shared PDF for the receiving app', async () => {
 
 it('does not open the share sheet when the app locked while the PDF was made', async () => {
   const phone = await openExport();
-  const { convertHtml } = phone.htmlToPdfConverter;
-  let resumeConversion;
-  jest
-    .spyOn(phone.htmlToPdfConverter, 'convertHtml')
-    .mockImplementationOnce(async (html, layout) => {
-      await new Promise((resolve) => (resumeConversion = resolve));
-      return convertHtml(html, layout);
-    });
-  await pressButton('Share PDF');
-  await waitFor(() => expect(resumeConversion).toBeDefined());
+  const resumeConversion = await shareWithPendingConversion(phone);
 
   await setAppState('background');
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 3_600_000);
@@ -212,6 +216,30 @@ it('shares a single record from its detail screen', async () => {
   expect(getPrintedText(phone)).toBe(
     'SC Passport Sample Child Includes: Passports Passports Surname Child Passport number •••• 4821',
   );
+});
+
+it('exports the timeline with its current filter', async () => {
+  const phone = await openAppWithVault(fillVault);
+  await pressButtons('Sample Child', 'Timeline');
+
+  await pressControl('radio', 'Falls');
+  await openPreview('Export timeline');
+
+  expect(getPrintedText(phone)).toBe(
+    'SC Timeline Sample Child Includes only: Falls 2026 Oct 3 Fall',
+  );
+});
+
+it('converts no footers after Cancel', async () => {
+  const phone = await openExport();
+  const resumeConversion = await shareWithPendingConversion(phone);
+
+  await pressButton('Cancel');
+  resumeConversion();
+  await openPreview();
+
+  // The body of the canceled PDF, then the body and the footers of the second one.
+  expect(phone.htmlToPdfConverter.conversions).toHaveLength(3);
 });
 
 it('offers to add a record when a profile has nothing to share', async () => {

@@ -2,7 +2,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { createHtmlToPdfConverter } from '@hearthfile/dev/stand-ins/htmlToPdfConverter';
 import { createPhoneControls } from '@hearthfile/dev/stand-ins/phoneControls';
 import { createPhoneServices } from '@hearthfile/dev/stand-ins/phoneServices';
-import { formatDate, getToday } from '@hearthfile/domain';
+import { formatDate, getToday, RECORD_TYPES } from '@hearthfile/domain';
 import { buildEmergencySummary, buildExport, createPdf, loadProfileContent } from '@hearthfile/pdf';
 import { openVault } from '@hearthfile/vault';
 import { expect, test } from '@playwright/test';
@@ -149,6 +149,30 @@ test('splits no row across pages', async () => {
   const rowStartsByPage = pages.map(({ bodyText }) => bodyText.match(/(?<=Drug)\d+/g));
   const rowEndsByPage = pages.map(({ bodyText }) => bodyText.match(/(?<=End)\d+/g));
   expect(rowEndsByPage).toEqual(rowStartsByPage);
+});
+
+test('ends no page with a heading', async () => {
+  const records = RECORD_TYPES.map(({ code }) => ({
+    typeCode: code,
+    values: {},
+    notes: 'LastWord',
+  }));
+
+  const pages = await printProfile({ records });
+
+  expect(new Set(pages.map(({ bodyText }) => bodyText.split(' ').at(-1)))).toEqual(
+    new Set(['LastWord']),
+  );
+});
+
+test('prints every line of a note that is longer than a page', async () => {
+  const notes = range(120)
+    .map((index) => `Line${index}`)
+    .join('\n');
+
+  const pages = await printProfile({ records: [{ notes }] });
+
+  expect(pages.flatMap(({ bodyText }) => bodyText.match(/Line\d+/g) ?? [])).toHaveLength(120);
 });
 
 test('prints an emergency summary with 10 medications on one page', async () => {

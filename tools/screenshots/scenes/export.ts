@@ -1,6 +1,7 @@
 import { DeviceError } from '@hearthfile/device';
 import { getControl, tapButtons, waitForText } from '@hearthfile/test/e2e/support/actions';
 
+import { createSampleScene } from '../createSampleScene';
 import { openEmptyProfile } from '../openEmptyProfile';
 import type { SceneContext, Scenes } from '../Scene';
 
@@ -29,11 +30,12 @@ export const scenes: Scenes = {
     await waitForText(page, 'Nothing to share yet');
   },
 
-  record: async ({ page, phone }) => {
-    await phone.openSampleFamily();
-    await tapButtons(page, 'Maya Rivera', 'IDs', 'Passport', 'Share record');
-    await waitForText(page, 'Include attachments');
-  },
+  record: createSampleScene(
+    ['Maya Rivera', 'IDs', 'Passport', 'Share record'],
+    'Include attachments',
+  ),
+
+  timeline: createSampleScene(['Rosa Rivera', 'Timeline', 'Export timeline'], '1 page'),
 
   progress: async (context) => {
     await openExport(context);

@@ -1,14 +1,11 @@
 import { getTextbox, tapButtons, waitForText } from '@hearthfile/test/e2e/support/actions';
 
+import { createSampleScene } from '../createSampleScene';
 import { openEmptyProfile } from '../openEmptyProfile';
 import type { Scenes } from '../Scene';
 
 export const scenes: Scenes = {
-  'builder-pet': async ({ page, phone }) => {
-    await phone.openSampleFamily();
-    await tapButtons(page, 'Biscuit', 'Print guide');
-    await waitForText(page, 'Sections');
-  },
+  'builder-pet': createSampleScene(['Biscuit', 'Print guide'], 'Sections'),
 
   'builder-note': async ({ page, phone }) => {
     await phone.openSampleFamily();
@@ -22,17 +19,9 @@ export const scenes: Scenes = {
     await waitForText(page, 'Nothing recorded yet');
   },
 
-  preview: async ({ page, phone }) => {
-    await phone.openSampleFamily();
-    await tapButtons(page, 'Biscuit', 'Print guide', 'Preview guide');
-    await waitForText(page, /\d pages?/);
-  },
+  preview: createSampleScene(['Biscuit', 'Print guide', 'Preview guide'], '.pdf'),
 
-  emergency: async ({ page, phone }) => {
-    await phone.openSampleFamily();
-    await tapButtons(page, 'Rosa Rivera', 'Emergency');
-    await waitForText(page, 'Current medications');
-  },
+  emergency: createSampleScene(['Rosa Rivera', 'Emergency'], 'Current medications'),
 
   'emergency-empty': async ({ page, phone }) => {
     await openEmptyProfile(page, phone);

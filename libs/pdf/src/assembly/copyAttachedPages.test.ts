@@ -29,6 +29,19 @@ it('draws a form value that the source leaves to the viewer', async () => {
   expect(annotations.lookup(0, PDFDict).has(PDFName.of('AP'))).toBe(true);
 });
 
+it('does not redraw a form value whose characters the default font lacks', async () => {
+  const { pdf, field } = await buildForm();
+  field.setText('Глюкоза');
+  const storedAppearance = pdf.context.stream('% stored appearance');
+  field.acroField.getWidgets()[0].setNormalAppearance(pdf.context.register(storedAppearance));
+  pdf.catalog.AcroForm().set(PDFName.of('NeedAppearances'), PDFBool.True);
+
+  const annotations = await copyAnnotations(pdf);
+
+  const appearance = annotations.lookup(0).lookup(PDFName.of('AP')).lookup(PDFName.of('N'));
+  expect(appearance.getContentsString()).toBe('% stored appearance');
+});
+
 it('removes an annotation outside the crop box', async () => {
   const { pdf } = await buildForm();
   pdf.getPage(0).setCropBox(100, 100, 300, 300);

@@ -17,11 +17,18 @@ function drawFormValues(source: PDFDocument): void {
   if (needAppearances !== PDFBool.True) return;
 
   const form = source.getForm();
+  const font = form.getDefaultFont();
+  const supportedCharacters = String.fromCodePoint(...font.getCharacterSet());
   for (const field of form.getFields()) {
-    if (field instanceof PDFTextField || field instanceof PDFDropdown)
-      form.markFieldAsDirty(field.ref);
+    if (!(field instanceof PDFTextField || field instanceof PDFDropdown)) continue;
+    const text =
+      field instanceof PDFTextField ? (field.getText() ?? '') : field.getSelected().join('');
+    // pdf-lib draws "?" for any other character, so such a field keeps its stored appearance.
+    const isSupported = Array.from(text.replace(/\s/g, '')).every((character) =>
+      supportedCharacters.includes(character),
+    );
+    if (isSupported) field.defaultUpdateAppearances(font);
   }
-  form.updateFieldAppearances();
 }
 
 /**

@@ -1,14 +1,14 @@
 import { formatCount } from '@hearthfile/domain';
 import type { CreatedPdf } from '@hearthfile/pdf';
-import { Button, createStyles, Text, useAnnouncement, useShowToast } from '@hearthfile/ui';
+import { Banner, Button, createStyles, Text, useAnnouncement, useShowToast } from '@hearthfile/ui';
+import FileX from 'lucide-react-native/icons/file-x';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { useLockState, useServices } from '../../app/AppRuntime';
 import { TaskScreen } from '../../shared/TaskScreen';
-import { OmissionsBanner } from './OmissionsBanner';
 import { PdfFileView } from './PdfFileView';
 
 interface PdfPreviewProps {
@@ -61,17 +61,30 @@ export function PdfPreview({ pdf, shouldShareOnMount, onSend }: PdfPreviewProps)
         </>
       }
     >
-      <View style={styles.summary}>
-        <Text variant="caption" color="textMuted" align="center" numberOfLines={2}>
+      <ScrollView style={styles.summary} contentContainerStyle={styles.summaryContent}>
+        <Text variant="caption" color="textMuted" align="center">
           {`${pdf.name}.pdf · ${formatCount(pdf.pageCount, 'page')}`}
         </Text>
-        {pdf.omissions.length > 0 && <OmissionsBanner omissions={pdf.omissions} />}
-      </View>
+        {pdf.omissions.length > 0 && (
+          <Banner
+            isAlert
+            tone="warning"
+            icon={FileX}
+            title={`${formatCount(pdf.omissions.length, 'attachment')} left out`}
+            message={pdf.omissions.join('\n')}
+          />
+        )}
+      </ScrollView>
       <PdfFileView path={pdf.path} label={pdf.name} />
     </TaskScreen>
   );
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  summary: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
+  summary: { flexGrow: 0, maxHeight: '40%' },
+  summaryContent: {
+    gap: spacing.sm,
+    paddingHorizontal: sizes.screenMargin,
+    paddingVertical: spacing.sm,
+  },
 }));
