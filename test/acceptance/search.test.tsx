@@ -39,7 +39,7 @@ describe('acceptance check 8: with the School section hidden', () => {
 
     await enterText('Search record types', 'school bus');
 
-    expect(screen.queryByText('School bus or transport')).toBeNull();
+    expect(await screen.findByText('No record type matches')).toBeVisible();
   });
 
   it('Search still finds an existing school record', async () => {
@@ -111,8 +111,12 @@ it('retries a failed search', async () => {
   const phone = await openAppWithRecords({});
   await searchFor('zebra');
   await screen.findByText('No results');
-  jest.spyOn(phone.services.sqlDatabase, 'execute').mockRejectedValueOnce(new Error('I/O error'));
+  const executeSpy = jest
+    .spyOn(phone.services.sqlDatabase, 'execute')
+    .mockRejectedValue(new Error('I/O error'));
   await enterText('Search everything', 'passport');
+  await screen.findByText('Couldn’t load this');
+  executeSpy.mockRestore();
 
   await pressButton('Try again');
 

@@ -5,7 +5,8 @@ import type { SearchItem } from './listSearchItems';
 import { normalizeText } from './normalizeText';
 
 const DIGIT_GROUP_PATTERN = /[- ]{0,3}(\d+)[- ]{0,3}/g;
-const HYPHENATED_WORD_PATTERN = /(?<!\S)-*[^-\s]+-+[^-\s]\S*/g;
+/** Letters only: thousands of compounds such as "date10072026" would slow the prefix "date". */
+const HYPHENATED_WORD_PATTERN = /(?<![^-\s\d])[^-\s\d]+(?:-[^-\s\d]+)+/g;
 
 const INSERT_ENTRIES = `
   INSERT INTO searchEntries (entityId, profileName)

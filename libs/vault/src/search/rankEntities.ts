@@ -21,8 +21,12 @@ const WORD_TIERS: readonly WordTier[] = [
   { columns: 'title keywords details recognizedText' },
 ];
 
-/** A longer query is a pasted sentence. It has few matches, and each tier takes longer. */
-const MAX_TITLE_TERM_COUNT = 4;
+/** A longer query is a sentence, whose few matches need only `SENTENCE_TIER`. */
+const MAX_RANKED_TERM_COUNT = 4;
+const SENTENCE_TIER: WordTier = {
+  columns: 'title keywords details recognizedText',
+  isWholeWord: true,
+};
 
 // An entity gets a new entryId on each save, so the most recently saved comes first.
 const SELECT_WORD_MATCHES = `
@@ -79,9 +83,7 @@ async function listWordTiers(
   const nameTier = { columns: 'profileName' };
   const nameMatches = await connection.execute(buildWordStatement(terms, nameTier, 1));
   if (nameMatches.length > 0) return [...WORD_TIERS, nameTier];
-  const tiers = WORD_TIERS.filter(
-    ({ columns }) => terms.length <= MAX_TITLE_TERM_COUNT || columns.includes('details'),
-  );
+  const tiers = terms.length > MAX_RANKED_TERM_COUNT ? [SENTENCE_TIER] : WORD_TIERS;
   return tiers.map((tier) => ({ ...tier, columns: `profileName ${tier.columns}` }));
 }
 

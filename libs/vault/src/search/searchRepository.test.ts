@@ -42,6 +42,7 @@ describe('matching', () => {
     ["O'Brien", '[O’Brien]'],
     ['O’Brien', "[O'Brien]"],
     ['obrien', '[O’Brien]'],
+    ['key is in the blue bo', '[Key] [is] [in] [the] [blue] [bo]x'],
     ['covid 19', '[COVID]-[19]'],
     ['long-term', '[long term]'],
     ['5mg', 'Take [5 mg]'],
