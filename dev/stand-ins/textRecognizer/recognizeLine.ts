@@ -1,4 +1,5 @@
 import { meanBy } from 'es-toolkit';
+import type { Word } from 'tesseract.js';
 
 import { cropLine, type LineCrop } from './cropLine';
 import type { LineRegion } from './detectLines';
@@ -8,6 +9,8 @@ import { runTesseract } from './runTesseract';
 
 /** One for each version of the page: errors differ with the size too. */
 const TEXT_HEIGHTS_PX = [32, 26, 38] as const;
+/** Tesseract reports the same doubt this many times larger for a word than for a character. */
+const SYMBOL_TO_WORD_SCALE = 7;
 const SURE_CONFIDENCE = 88;
 const NOISE_CONFIDENCE = 35;
 const MAX_NOISE_CHARACTER_COUNT = 4;
@@ -39,16 +42,23 @@ function getBounds(
   return { left, right, top: region.top + shiftY, bottom: region.bottom + shiftY };
 }
 
+/** An unsure space gives both of its words a confidence of 0, however clear their characters are. */
+function getConfidence({ confidence, symbols }: Word): number {
+  const maxSymbolDoubt = Math.max(0, ...symbols.map((symbol) => 100 - symbol.confidence));
+  return Math.max(confidence, 85 - SYMBOL_TO_WORD_SCALE * maxSymbolDoubt);
+}
+
 async function recognizeWords(crop: LineCrop, region: LineRegion): Promise<WordCandidate[]> {
   const words = await runTesseract(crop);
   // An unsure word among clear ones is text all the same.
-  const minConfidence = meanBy(words, ({ confidence }) => confidence) * 0.7;
-  return words.map(({ text, confidence, bbox }, wordIndex) => {
+  const minConfidence = meanBy(words, getConfidence) * 0.7;
+  return words.map((word, wordIndex) => {
+    const { text, bbox } = word;
     // Tesseract sometimes extends a word's box over the words after it.
     const right = Math.min(bbox.x1, words[wordIndex + 1]?.bbox.x0 ?? Infinity);
     return {
       text,
-      confidence: Math.max(confidence, minConfidence),
+      confidence: Math.max(getConfidence(word), minConfidence),
       ...getBounds(region, crop.toSourceX(bbox.x0), crop.toSourceX(right)),
     };
   });
@@ -84,7 +94,7 @@ export async function recognizeLine(line: PreparedLine): Promise<WordCandidate[]
       );
     const isNoise =
       region.characterCount <= MAX_NOISE_CHARACTER_COUNT &&
-      words.every(({ confidence, text }) => confidence < NOISE_CONFIDENCE || text.length < 2);
+      words.every(({ confidence, text }) => text.length < (confidence < NOISE_CONFIDENCE ? 4 : 2));
     candidates.push(...words);
     if (isClear || isNoise) break;
   }

@@ -76,6 +76,12 @@ describe('a type without a document kind', () => {
     });
   });
 
+  it('gets a policy’s expiry from the end of its period', () => {
+    const { records } = extractLayout('homeInsurance', 'From: 03/15/2026 To: 03/15/2027');
+
+    expect(records[0].expiresOn).toBe('2027-03-15');
+  });
+
   it('gets the option code of a choice', () => {
     expect(extractLayout('healthSummary', 'Blood type: AB negative').records[0].values).toEqual({
       bloodType: 'AB-',

@@ -1,14 +1,13 @@
 import { RECORD_TYPES } from '@hearthfile/domain';
-import { maxBy, once } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
 import { findZone } from '../codes/findZone';
 import { findLicenseBarcode } from '../codes/parseLicenseBarcode';
 import { DIRECTIONS_PATTERN, STRENGTH_PATTERN } from '../kinds/splitDrugs';
-import { createTermMatcher, splitTerms } from '../labels/createTermMatcher';
 import { buildPhrases, type Phrase } from '../layout/buildPhrases';
 import { collectParagraph } from '../layout/neighbors';
 import type { RecognizedPage } from '../types';
-import { CUES_BY_TYPE_CODE } from './typeCues';
+import { findCues } from './findCues';
 
 /** Each hint scores 1. */
 const TITLE_SCORE = 4;
@@ -16,30 +15,10 @@ const MIN_SCORE = 3;
 /** A title in a longer phrase is a mention in a sentence, which counts as a hint. */
 const MAX_HEADING_WORD_COUNT = 8;
 
-interface Cue {
-  typeCode: string;
-  isTitle: boolean;
-}
-
 interface Evidence {
   hasTitle: boolean;
   terms: Set<string>;
 }
-
-const getCueMatcher = once(() =>
-  createTermMatcher(
-    RECORD_TYPES.flatMap(({ code: typeCode, label }): [string[], Cue][] => {
-      const { titles = '', hints = '' } = CUES_BY_TYPE_CODE[typeCode] ?? {};
-      return [
-        [
-          [...splitTerms(titles), ...(label.includes(' ') ? [label] : [])],
-          { typeCode, isTitle: true },
-        ],
-        [splitTerms(hints), { typeCode, isTitle: false }],
-      ];
-    }),
-  ),
-);
 
 /** A short heading is also tried with the line under it, since titles wrap. */
 function listTexts(phrases: Phrase[]): string[] {
@@ -60,7 +39,7 @@ function scoreTypes(phrases: Phrase[]): Map<string, number> {
   );
   for (const text of listTexts(phrases)) {
     const isHeading = text.split(' ').length <= MAX_HEADING_WORD_COUNT;
-    for (const { term, meanings, end } of getCueMatcher()(text)) {
+    for (const { term, meanings, end } of findCues(text)) {
       for (const { typeCode, isTitle } of meanings) {
         const evidence = evidenceByType.get(typeCode);
         evidence?.terms.add(term);

@@ -50,7 +50,7 @@ export const CUES_BY_TYPE_CODE: Record<string, TypeCues> = {
       ${HEALTH_INSURERS}`,
   },
   publicHealthCoverage: {
-    titles: `medicare, medicare health insurance, medicaid, health card, carte vitale,
+    titles: `medicare, medicare health insurance, medicaid, health card, health santé, carte vitale,
       assurance maladie, gesundheitskarte, tessera sanitaria, tarjeta sanitaria, nhs medical card`,
     hints:
       'medicare number, entitled to, part a, part b, coverage starts, nhs number, personal health number',

@@ -8,7 +8,7 @@ const MAX_ROW_LENGTH = 70;
 const DIGIT = '[0-9OQDILTZSGB]';
 /** The birth date, sex and expiry date, with their check digits. */
 const DATES = `${DIGIT}{7}[A-Z<]${DIGIT}{7}`;
-const STATE = '[A-Z0158][A-Z0158<]{2}';
+const STATE = '[A-Z0158<]{3}';
 
 const TWO_LINE_DATA_PATTERN = new RegExp(`^(.{8,13}?)(${STATE}${DATES})(.*)$`);
 const THREE_LINE_DATA_PATTERN = new RegExp(`^.{0,2}?(${DATES}${STATE})(.*)$`);
@@ -65,7 +65,7 @@ function listCandidateRows(phrases: Phrase[]): Row[] {
 
 /** Fits `text` to `length`. Recognizers miscount trailing fillers, and read some as letters. */
 function fitFillers(text: string, length: number): string {
-  const cleanText = text.replace(/<<<[A-Z<]*$|(?<=<)(?:[KLCS]{2,}<*)+$|[KL]{4}[A-Z<]*$/, '');
+  const cleanText = text.replace(/<<<[A-Z<]*$|(?<=<)[KLCS]{2}[KLCS<]*$|[KL]{4}[A-Z<]*$/, '');
   return cleanText.slice(0, length).padEnd(length, '<');
 }
 

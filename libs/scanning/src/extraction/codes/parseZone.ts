@@ -8,7 +8,22 @@ import { getCountryName } from '../values/regions';
 import type { Zone } from './findZone';
 
 /** What a character may really be, the commonest confusions first. */
-const CONFUSIONS = ['O0', 'Q0', 'I1', 'T1', 'S5', 'B8', 'Z2', 'D0', '0O', '1I', '5S', '8B', '2Z'];
+const CONFUSIONS = [
+  'O0',
+  'Q0',
+  'I1',
+  'T1',
+  'S5',
+  'B8',
+  'Z2',
+  'D0',
+  '0O',
+  '1I',
+  '5S',
+  '8B',
+  '2Z',
+  '7Z',
+];
 const SEX_CODES: Record<string, string> = { female: 'F', male: 'M' };
 
 export interface ZoneReading extends Reading {

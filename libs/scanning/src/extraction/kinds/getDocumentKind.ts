@@ -49,7 +49,12 @@ const KINDS_BY_TYPE_CODE: Record<string, DocumentKind> = {
 /** A certificate or card whose name field is its holder's. */
 const PERSONAL_DOCUMENT: DocumentKind = {
   rules: {},
-  ruleKeysByField: { fullName: 'holderName', legalName: 'holderName', policyholder: 'holderName' },
+  ruleKeysByField: { fullName: 'holderName', legalName: 'holderName' },
+};
+
+const INSURANCE_POLICY: DocumentKind = {
+  rules: { expiresOn: { labels: 'to, until, end date' } },
+  ruleKeysByField: { policyholder: 'holderName' },
 };
 
 /** A record about someone to call: the name on it is not the profile's. */
@@ -67,8 +72,8 @@ export function getDocumentKind(
 ): DocumentKind {
   if (recordType.code === 'driversLicense' && dateOrder === 'dayFirst')
     return EUROPEAN_DRIVERS_LICENSE;
-  return (
-    KINDS_BY_TYPE_CODE[recordType.code] ??
-    (isPetType(recordType) ? PET_DOCUMENT : PERSONAL_DOCUMENT)
-  );
+  const kind = KINDS_BY_TYPE_CODE[recordType.code];
+  if (kind) return kind;
+  if (isPetType(recordType)) return PET_DOCUMENT;
+  return recordType.category === 'insurance' ? INSURANCE_POLICY : PERSONAL_DOCUMENT;
 }

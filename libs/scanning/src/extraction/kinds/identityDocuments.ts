@@ -54,7 +54,7 @@ const IDENTITY_OTHER_LABELS = `type, code, height, hgt, weight, wgt, eyes, hair,
 
 /** The field numbers of ISO 18013, which North American and European cards share. */
 const NUMBERED_FIELD_RULES: FieldRules = {
-  surname: { labels: '1, ln' },
+  surname: { labels: '1, ln, name' },
   givenNames: { labels: '2, fn' },
   birthDate: { labels: '3' },
   issueDate: { labels: '4a' },
@@ -93,7 +93,6 @@ export const EUROPEAN_DRIVERS_LICENSE: DocumentKind = {
 export const IDENTITY_CARD: DocumentKind = {
   ...DRIVERS_LICENSE,
   rules: mergeRules(IDENTITY_RULES, NUMBERED_FIELD_RULES, {
-    surname: { labels: 'name' },
     documentNumber: {
       labels: `4d, id, idn, card number, identity card number, identity number, identité numéro, dni`,
     },
@@ -124,6 +123,7 @@ export const PASSPORT: DocumentKind = {
 
 export const RESIDENCE_PERMIT: DocumentKind = {
   rules: mergeRules(IDENTITY_RULES, {
+    surname: { labels: 'name' },
     documentNumber: { labels: 'uscis, permit number, card number, id number' },
     permitCategory: { labels: 'category, type of permit', parseValue: parseCode },
   }),

@@ -1,5 +1,6 @@
 import { minBy, sortBy } from 'es-toolkit';
 
+import { isDocumentTitle } from '../classification/findCues';
 import { listValueCandidates } from '../labels/listValueCandidates';
 import type { Cell } from '../labels/splitIntoCells';
 import { collectParagraph, listAbove, listBelow } from '../layout/neighbors';
@@ -55,7 +56,9 @@ export function isLeftAligned(first: TextBox, second: TextBox): boolean {
 
 export function isNameLine(cell: Cell | undefined): cell is Cell {
   if (!cell || cell.label || cell.previous?.label?.isVague === false) return false;
-  return parseName(cell.text) !== undefined && !isRegionName(cell.text);
+  return (
+    parseName(cell.text) !== undefined && !isRegionName(cell.text) && !isDocumentTitle(cell.text)
+  );
 }
 
 /** Licenses print the surname above the given names, or the whole name on one line. */

@@ -1,3 +1,4 @@
+import { isDocumentTitle } from '../classification/findCues';
 import {
   createReading,
   findReading,
@@ -16,8 +17,8 @@ import type { ValueParser } from './DocumentKind';
 /** The issuer is named in this many phrases from the top. */
 const HEADING_PHRASE_COUNT = 12;
 const FEDERAL_COUNTRY_NAMES = ['Australia', 'Canada', 'United States'];
-const DOCUMENT_TITLE_PATTERN =
-  /\b(agreement|bill|card|certificate|invoice|notice|record|report|statement|summary)\b/i;
+const LETTERHEAD_PHRASE_COUNT = 3;
+const ORGANIZATION_PATTERN = /^\p{Lu}[\p{L} &.,'’-]{4,50}$/u;
 const MIN_UNLABELED_LENGTH = 7;
 const PHONE_OR_POSTAL_CODE_PATTERN = /^(1-)?\d{3}[ .-]\d{3}[.-]\d{4}$|^([A-Z]{2} )?\d{5}(-\d{4})?$/;
 
@@ -60,20 +61,21 @@ export function inferJurisdiction(
   );
 }
 
-/** The letterhead: the first heading that is not the document's title. */
+/** The letterhead: the name that is printed just above or below the document's title. */
 export function inferOrganization(
-  scan: ScannedDocument,
+  { phrases }: ScannedDocument,
   { holderName }: Readings,
 ): Reading | undefined {
-  const isName = (text: string): boolean =>
-    /^\p{Lu}[\p{L} &.,'’-]{4,50}$/u.test(text) &&
-    !DOCUMENT_TITLE_PATTERN.test(text) &&
-    toNameCase(text) !== holderName?.value;
-  const headings = scan.phrases.filter(({ text }) => text.length > 3).slice(0, 2);
+  const headings = phrases
+    .map(({ text }) => text)
+    .filter((text) => text.length > 3)
+    .slice(0, LETTERHEAD_PHRASE_COUNT);
+  if (!headings.some(isDocumentTitle)) return undefined;
+  const names = headings.filter(
+    (text) => ORGANIZATION_PATTERN.test(text) && !isDocumentTitle(text),
+  );
   return createReading(
-    headings.some(({ text }) => DOCUMENT_TITLE_PATTERN.test(text))
-      ? headings.find(({ text }) => isName(text))?.text
-      : undefined,
+    names.find((text) => toNameCase(text) !== holderName?.value),
     false,
   );
 }
@@ -93,8 +95,9 @@ export function listUnassignedDates(
   role: DateRole,
 ): Reading[] {
   return scan.cells
-    .filter((cell) => !cell.label && (cell.previous?.label?.isVague ?? true))
-    .flatMap(({ text }) => findDates(text))
+    .flatMap(({ text, previous }) =>
+      findDates(text).slice(previous?.label?.isVague === false ? 1 : 0),
+    )
     .filter((date) => date.day !== undefined)
     .map((date) => lowerConfidence(resolveDate(date, role, scan)))
     .filter((reading) => isUnassigned(reading, readings))

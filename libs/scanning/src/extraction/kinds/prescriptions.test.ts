@@ -83,3 +83,9 @@ it('gives each drug of a form its own directions and refills', () => {
     },
   ]);
 });
+
+it('keeps a decimal point that a space follows', () => {
+  expect(extractLayout('prescription', 'Apixaban 2. 5 mg').records[0].values.strength).toBe(
+    '2.5 mg',
+  );
+});

@@ -86,11 +86,10 @@ export function splitDoses(
       const manufacturer = findManufacturer(manufacturers, date);
       const listedVaccine =
         rowVaccine ??
-        (manufacturer && titleVaccine) ??
+        (manufacturer || date.role === 'given' ? titleVaccine : undefined) ??
         lowerConfidence(details.vaccineName) ??
         findGroupVaccine(vaccines, date, isTopAligned);
-      const isTitledDose = titleVaccine && date.role === 'given';
-      if (!listedVaccine && !manufacturer && !isTitledDose) return [];
+      if (!listedVaccine && !manufacturer) return [];
 
       const [nextDate] = listRight(dates, date);
       return [

@@ -13,11 +13,11 @@ import type { FieldRules } from './DocumentKind';
 const MAX_DRUG_COUNT = 30;
 const MAX_DIRECTIONS_LINE_COUNT = 4;
 const UNIT = '(?:mg|mcg|µg|g|ml|iu|units?|meq|%)';
-const AMOUNT = String.raw`\.?\d[\dO.,]{0,8}`;
+const AMOUNT = String.raw`\.?\d[\dO]{0,6}(?:[.,] ?[\dO]{1,3}){0,2}`;
 
 /** "500 mg", "250MG/5ML", "5-325 mg", "90 mcg/actuation". */
 export const STRENGTH_PATTERN = new RegExp(
-  String.raw`(?<![\d.])${AMOUNT}(?:[-/]${AMOUNT})? ?(?!ml)${UNIT}(?: ?/ ?(?:${AMOUNT} ?)?(?:${UNIT}|act\w*|dose|hr?))?(?![a-z])`,
+  String.raw`(?<![\d.])${AMOUNT}(?:[-/]${AMOUNT})? ?(?!ml)${UNIT}(?: ?[/-] ?(?:${AMOUNT} ?)?(?:${UNIT}|act\w*|dose|hr?))?(?![a-z])`,
   'i',
 );
 export const DIRECTIONS_PATTERN =
@@ -55,6 +55,14 @@ function parseDrugName(text: string): string | undefined {
     : undefined;
 }
 
+function formatStrength(printedStrength: string): string {
+  return printedStrength
+    .toLowerCase()
+    .replace(/(?<=\d)o+/g, (letters) => '0'.repeat(letters.length))
+    .replace(/([.,]) /g, '$1')
+    .replace('iu', 'IU');
+}
+
 /** A drug is a name before a strength or a dose form. A strength alone has its name beside or above it. */
 function findDrug(phrases: Phrase[], phrase: Phrase): Drug | undefined {
   const strengthMatch = STRENGTH_PATTERN.exec(phrase.text);
@@ -70,9 +78,7 @@ function findDrug(phrases: Phrase[], phrase: Phrase): Drug | undefined {
     ? {
         phrase,
         name,
-        strength: strengthMatch?.[0]
-          .toLowerCase()
-          .replace(/(?<=\d)o+/g, (letters) => '0'.repeat(letters.length)),
+        strength: strengthMatch ? formatStrength(strengthMatch[0]) : undefined,
       }
     : undefined;
 }

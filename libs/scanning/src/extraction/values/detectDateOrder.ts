@@ -4,7 +4,7 @@ import { findRegions, parseStateOfAddress } from './regions';
 
 /** Identifiers, agencies and abbreviations that only US documents have. */
 const US_TERM_PATTERN =
-  /\b(rx ?(bin|pcn|grp)|NAIC|NDC|NPI|DEA|CDC|FDA|DMV|USDA|USCIS|NASPHV|medicaid|medicare health|copay|real id|HMO|PPO)\b/i;
+  /\b(rx ?(bin|pcn|grp)|NAIC|NDC|NPI|DEA|CDC|FDA|DMV|USDA|USCIS|NASPHV|medicaid|medicare health|copay|real id|(georgia|virginia)\s+(usa|driver)|HMO|PPO)\b/i;
 
 const DAY_FIRST_PATTERNS = [
   /[£€] ?\d|\d ?€/,

@@ -10,8 +10,8 @@ const CREDENTIAL_PATTERN =
   /(,? (M\.?D|D\.O|DVM|D\.V\.M|VMD|DDS|DMD|Ph\.?D|[AF]?NP|APRN|PA-C|RN|MRCVS|BVSc|MBBS)|, (DO|PA|OD))\b.*$/;
 const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv)\.?$/i;
 const NAME_WORD_PATTERN = /^\p{Lu}[\p{L}'’-]*[.,]?$/u;
-const WELL_CASED_WORD_PATTERN =
-  /^(\P{Ll}+|((Ma?c|D[aei]|L[ae]|\p{Lu}['’])?\p{Lu}\p{Ll}+[-.,]?)+)$/u;
+/** A capital after a lowercase letter, except in "McKay" or "DeWitt"; or the reverse, as in "RIVeRA". */
+const MIXED_CASE_PATTERN = /\p{Ll}(?<!\b(?:Ma?c|D[aei]|L[ae]))\p{Lu}|\p{Lu}{2}\p{Ll}/u;
 const UNPRONOUNCEABLE_PATTERN = /\b(?!sch|mc)[b-df-hj-np-tv-xz]{4}/i;
 const STREET_SUFFIX_PATTERN = / (st|rd|dr|ln|ct|road|drive)\.?$/i;
 const PARTICLES = new Set(
@@ -34,8 +34,7 @@ const NON_NAME_WORDS = new Set(
   prescription, primary, provider, record, refill, refills, registration, republic, rx, security,
   service, services, sex, signature, social, specialist, state, states, street, subscriber, surname,
   tablet, tablets, the, this, type, united, urgent, usa, vaccination, vaccine, valid, vehicle,
-  veteran, veterinary, vision, visit, your, bundesrepublik, carte, certificat, documento,
-  pasaporte, passeport, permis, repubblica, republica, republique, vehicule`),
+  veteran, veterinary, vision, visit, your, bundesrepublik, repubblica, republica, republique`),
 );
 
 function capitalizeWord(word: string): string {
@@ -94,7 +93,7 @@ export function parseName(text: string): Reading | undefined {
       words.length === printedWords.length &&
       words.join('').length > 2 &&
       !UNPRONOUNCEABLE_PATTERN.test(words.join(' ')) &&
-      words.every((word) => WELL_CASED_WORD_PATTERN.test(word) || PARTICLES.has(word)),
+      !MIXED_CASE_PATTERN.test(words.join(' ')),
   };
 }
 
