@@ -39,7 +39,7 @@ export interface BackupKey {
   keyBytes: Uint8Array;
 }
 
-/** Holds backup keys, one keychain item a key. An item is never overwritten or deleted. */
+/** Holds backup keys, one keychain item per key. An item is never overwritten or deleted. */
 export interface KeyStore {
   /** Resolves null when the key is absent, and rejects when the keychain cannot be read. */
   get(keyId: string): Promise<BackupKey | null>;
@@ -52,7 +52,7 @@ export interface SavedPassword {
   password: string;
 }
 
-/** Carries the backup key to a new phone where the keychain does not sync (Android). */
+/** Transfers the backup key to a new phone where the keychain does not sync (Android). */
 export interface PasswordManager {
   /** False where the keychain syncs by itself (iOS). */
   isAvailable(): Promise<boolean>;

@@ -7,7 +7,7 @@ export interface PageLayout {
 }
 
 export interface HtmlToPdfConverter {
-  /** Resolves the PDF's bytes and leaves no file behind. Run one conversion at a time. */
+  /** Resolves the PDF's bytes and deletes its temporary file. Run one conversion at a time. */
   convertHtml(html: string, layout: PageLayout): Promise<Uint8Array>;
 }
 

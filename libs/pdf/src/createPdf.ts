@@ -33,7 +33,7 @@ function isBatchFull(batch: readonly Markup[]): boolean {
   return sumBy(batch, (fragment) => fragment.toString().length) > MAX_BATCH_CHARACTER_COUNT;
 }
 
-/** Rejects when `signal` is aborted, and then leaves no file behind. */
+/** Rejects without writing a file when `signal` is aborted. */
 export async function createPdf(
   services: PdfServices,
   vault: Vault,

@@ -1,4 +1,4 @@
-import { differenceInMinutes, differenceInMonths, format, parseISO } from 'date-fns';
+import { differenceInMinutes, differenceInMonths, format, isSameYear, parseISO } from 'date-fns';
 
 import type { IsoDate, Timestamp } from '../entities/primitives';
 import { formatCount } from '../text/phrases';
@@ -14,12 +14,17 @@ export function formatMonthDay(date: IsoDate | Timestamp): string {
   return format(parseISO(date), 'MMM d');
 }
 
+/** "Jan 6" in the year of `today`, and "Dec 28, 2026" in any other year. */
+export function formatShortDate(date: IsoDate, today: IsoDate): string {
+  return isSameYear(parseISO(date), parseISO(today)) ? formatMonthDay(date) : formatDate(date);
+}
+
 /** "7:14 PM" */
 export function formatTime(timestamp: Timestamp): string {
   return format(parseISO(timestamp), 'h:mm a');
 }
 
-/** "78 years", or months and days for the very young. */
+/** "78 years", or months below 2 years, or days below 1 month. */
 export function formatAge(birthDate: IsoDate, today: IsoDate): string {
   const monthCount = differenceInMonths(toLocalNoon(today), toLocalNoon(birthDate));
   if (monthCount >= 24) return formatCount(Math.floor(monthCount / 12), 'year');

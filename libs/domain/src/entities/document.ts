@@ -29,7 +29,7 @@ export interface DocumentDraft extends Pick<
   bytes: Uint8Array;
 }
 
-/** A file in a form: stored already, or about to be. */
+/** A file in a form, either stored or not yet saved. */
 export type Attachment = VaultDocument | DocumentDraft;
 
 export function isDraft(attachment: Attachment): attachment is DocumentDraft {

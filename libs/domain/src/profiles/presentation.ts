@@ -29,7 +29,7 @@ export function getInitials(name: string): string {
   return initials.join('').toUpperCase();
 }
 
-/** A person's tint depends only on the name, so it is the same on screen and on paper. */
+/** A person's tint depends only on the name, so it is the same on screen and in a PDF. */
 export function getProfileTint({ kind, name }: ProfileIdentity): TintName {
   if (kind === 'pet') return 'lime';
   if (kind === 'home') return 'teal';

@@ -29,8 +29,8 @@ function getRequiredMessage({ type, label, requiredMessage }: FieldDefinition): 
 /** Every number field is a count or a measurement, so none is negative. */
 function parseNumberField(text: string): ParseResult {
   if (isAmbiguousNumber(text)) {
-    const readings = `${text.replace(',', '')} or ${text.replace(',', '.')}`;
-    return { message: `The comma can be read two ways. Enter ${readings}` };
+    const alternatives = `${text.replace(',', '')} or ${text.replace(',', '.')}`;
+    return { message: `The comma can be read two ways. Enter ${alternatives}` };
   }
   const value = parseNumberInput(text);
   if (value === null) return { message: 'Enter a number, such as 12.5' };

@@ -1,5 +1,5 @@
 import { getRecordType } from '../catalog';
-import { describeDistance, describeExpiry, getReminderUrgency } from './expiry';
+import { describeExpiry, formatRelativeDate, getReminderUrgency } from './expiry';
 
 const TODAY = '2027-01-09';
 
@@ -14,7 +14,7 @@ describe('getReminderUrgency', () => {
   });
 });
 
-describe('describeDistance', () => {
+describe('formatRelativeDate', () => {
   it.each([
     ['2024-12-01', '2 years ago'],
     ['2027-01-03', '6 days ago'],
@@ -27,8 +27,8 @@ describe('describeDistance', () => {
     ['2027-03-31', 'In 3 months'],
     ['2028-01-05', 'In 1 year'],
     ['2028-02-02', 'In 1 year'],
-  ])('describes %s as %j', (expiresOn, expected) => {
-    expect(describeDistance(expiresOn, TODAY)).toBe(expected);
+  ])('formats %s as %j', (expiresOn, expected) => {
+    expect(formatRelativeDate(expiresOn, TODAY)).toBe(expected);
   });
 });
 

@@ -54,6 +54,10 @@ export function getRecordStatus(
   }
 }
 
+export function isPausedMedication(record: TypedValues, today: IsoDate): boolean {
+  return getRecordStatus(record, today) === STATUSES.paused;
+}
+
 /** False when stopped, paused or past `endDate`, and for a record that is not a medication. */
 export function isCurrentMedication({ typeCode, values }: TypedValues, today: IsoDate): boolean {
   if (typeCode === 'rescueMedication') return true;

@@ -1,4 +1,4 @@
-import { countBy, orderBy, uniqBy } from 'es-toolkit';
+import { countBy, groupBy, orderBy, uniqBy } from 'es-toolkit';
 
 import { getRecordType } from '../catalog';
 import { toIsoDate } from '../dates/calendar';
@@ -22,6 +22,11 @@ export interface TimelineFilter {
   label: string;
 }
 
+interface TimelineYear {
+  year: string;
+  yearEntries: TimelineEntry[];
+}
+
 function toRecordEntry(record: WithDocumentCount<VaultRecord>): TimelineEntry {
   const { id, typeCode, timelineDate, createdAt, documentCount } = record;
   const date = timelineDate ?? getDefaultTimelineDate(record) ?? toIsoDate(new Date(createdAt));
@@ -43,6 +48,21 @@ export function buildTimeline(
     ...records.filter(({ onTimeline }) => onTimeline).map(toRecordEntry),
   ];
   return orderBy(entries.reverse(), ['date'], ['desc']);
+}
+
+/** A null `typeKey` matches every entry. */
+export function filterTimeline(
+  entries: readonly TimelineEntry[],
+  typeKey: string | null,
+): TimelineEntry[] {
+  return entries.filter((entry) => typeKey === null || entry.typeKey === typeKey);
+}
+
+/** The years are ordered newest first. */
+export function groupTimelineByYear(entries: readonly TimelineEntry[]): TimelineYear[] {
+  const entriesByYear = groupBy(entries, ({ date }) => date.slice(0, 'YYYY'.length));
+  const years = Object.entries(entriesByYear).map(([year, yearEntries]) => ({ year, yearEntries }));
+  return orderBy(years, ['year'], ['desc']);
 }
 
 /** One filter for each type among `entries`, the most frequent first. */

@@ -11,7 +11,7 @@ import { formatCount } from '../text/phrases';
 import type { TimelineEntry } from './buildTimeline';
 
 export interface TimelineEntryText {
-  /** "Oct 3" or "Oct 3 – 7". The year of the start is left to a heading. */
+  /** "Oct 3" or "Oct 3 – 7". The section heading shows the start year. */
   dateLabel: string;
   /** The type of a record, or the length of a hospital stay. */
   qualifier: string | null;

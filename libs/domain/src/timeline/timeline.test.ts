@@ -13,7 +13,7 @@ function buildVaccination(overrides = {}) {
   };
 }
 
-function buildFall(overrides = {}) {
+function buildEvent(overrides = {}) {
   return {
     id: 'fall',
     kind: 'fall',
@@ -26,7 +26,7 @@ function buildFall(overrides = {}) {
 
 describe('buildTimeline', () => {
   it('interleaves records and events, newest first', () => {
-    const events = [buildFall(), buildFall({ startDate: '2026-12-01' })];
+    const events = [buildEvent(), buildEvent({ startDate: '2026-12-01' })];
 
     const entries = buildTimeline([buildVaccination()], events);
 
@@ -36,7 +36,7 @@ describe('buildTimeline', () => {
   it('puts the later of two events of one day first', () => {
     const entries = buildTimeline(
       [],
-      [buildFall(), buildFall({ id: 'stay', kind: 'hospitalStay' })],
+      [buildEvent(), buildEvent({ id: 'stay', kind: 'hospitalStay' })],
     );
 
     expect(entries.map(({ id }) => id)).toEqual(['stay', 'fall']);
@@ -55,7 +55,7 @@ describe('buildTimeline', () => {
 
 describe('listTimelineFilters', () => {
   it('lists each type once, the most frequent first', () => {
-    const entries = buildTimeline([buildVaccination()], [buildFall(), buildFall()]);
+    const entries = buildTimeline([buildVaccination()], [buildEvent(), buildEvent()]);
 
     expect(listTimelineFilters(entries)).toEqual([
       { typeKey: 'fall', label: 'Falls' },
@@ -83,7 +83,7 @@ describe('describeTimelineEntry', () => {
     ['2026-11-02', 'Oct 3 – Nov 2', '30 nights'],
     ['2027-10-04', 'Oct 3 – Oct 4, 2027', '366 nights'],
   ])('describes a hospital stay with endDate %s', (endDate, dateLabel, qualifier) => {
-    const [entry] = buildTimeline([], [buildFall({ kind: 'hospitalStay', endDate })]);
+    const [entry] = buildTimeline([], [buildEvent({ kind: 'hospitalStay', endDate })]);
 
     expect(describeTimelineEntry(entry)).toMatchObject({ dateLabel, qualifier });
   });

@@ -4,7 +4,7 @@ import { createCacheFile } from '@hearthfile/vault';
 import type { EmbeddedImage } from '../html/renderAttachment';
 import type { PdfServices } from './PdfJob';
 
-/** Resizes a JPEG and encodes it as a data URI. Leaves no file behind. */
+/** Resizes a JPEG and encodes it as a data URI. Deletes its temporary files. */
 export async function embedImage(
   services: PdfServices,
   bytes: Uint8Array,

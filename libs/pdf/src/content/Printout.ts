@@ -38,7 +38,7 @@ export interface TableBlock {
   categoryLabel?: string;
   heading: Heading;
   note?: string;
-  /** Set for allergies and medications, where a part of the list must not be taken for all of it. */
+  /** Set for allergies and medications, whose tables are never split by an attachment. */
   isSafetyCritical?: boolean;
   columns: Columns;
   rows: Row[];
@@ -74,12 +74,12 @@ export type Block = CareBlock | CodeBlock | AttachmentBlock;
 
 export interface PrintoutHeader {
   title: string;
-  /** Null for a notice, which is about no profile. */
+  /** Null for a notice, which has no profile. */
   profile: ProfileSummary | null;
   subtitle: string;
 }
 
-/** The content of a PDF as display text: labelled, formatted and masked, but not yet escaped. */
+/** The content of a PDF as display text: labeled, formatted and masked, but not yet escaped. */
 export interface Printout extends PrintoutHeader {
   blocks: Block[];
   /** Reduces type sizes and spacing, so that more fits on one page. */

@@ -39,7 +39,7 @@ export function buildRow(record: VaultRecord, layout: TableLayout, options: Form
   };
 }
 
-/** One row a record. Returns no block when `records` is empty. */
+/** One row per record. Returns no block when `records` is empty. */
 export function buildTable(
   heading: Heading,
   layout: TableLayout,
@@ -50,7 +50,7 @@ export function buildTable(
   return rows.length > 0 ? [{ kind: 'table', heading, columns: layout.columns, rows }] : [];
 }
 
-/** One row a field. Returns no block when `record` has no value. */
+/** One row per field. Returns no block when `record` has no value. */
 export function buildFieldTable(record: VaultRecord, options: FormatOptions): TableBlock[] {
   const rows = listRecordDetails(record, options).map(({ label, text }) => ({
     sourceId: record.id,

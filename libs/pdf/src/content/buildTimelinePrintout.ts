@@ -2,25 +2,22 @@ import {
   buildTimeline,
   describeProfile,
   describeTimelineEntry,
+  filterTimeline,
   getRecordStatus,
   getRecordType,
+  groupTimelineByYear,
   type IsoDate,
   joinDetails,
   listTimelineFilters,
   type TimelineEntry,
   type VaultRecord,
 } from '@hearthfile/domain';
-import { uniq } from 'es-toolkit';
 
 import { listRecordDetails } from './listRecordDetails';
 import type { Detail, Printout, Row, TableBlock } from './Printout';
 import type { ProfileContent } from './ProfileContent';
 
 const COLUMNS = { widthPercentages: [20, 80] };
-
-function getYear({ date }: TimelineEntry): string {
-  return date.slice(0, 'YYYY'.length);
-}
 
 /** The stored status of a medication is stale once its `endDate` has passed. */
 function listEntryDetails(record: VaultRecord, today: IsoDate): Detail[] {
@@ -46,13 +43,11 @@ function buildEntryRow(entry: TimelineEntry, today: IsoDate): Row {
 }
 
 function buildYearTables(entries: readonly TimelineEntry[], today: IsoDate): TableBlock[] {
-  return uniq(entries.map(getYear)).map((year) => ({
+  return groupTimelineByYear(entries).map(({ year, yearEntries }) => ({
     kind: 'table',
     heading: { text: year, icon: 'activity' },
     columns: COLUMNS,
-    rows: entries
-      .filter((entry) => getYear(entry) === year)
-      .map((entry) => buildEntryRow(entry, today)),
+    rows: yearEntries.map((entry) => buildEntryRow(entry, today)),
   }));
 }
 
@@ -62,9 +57,7 @@ export function buildTimelinePrintout(
   typeKey: string | null,
   today: IsoDate,
 ): Printout {
-  const entries = buildTimeline(records, events).filter(
-    (entry) => typeKey === null || entry.typeKey === typeKey,
-  );
+  const entries = filterTimeline(buildTimeline(records, events), typeKey);
   const filter = listTimelineFilters(entries).find((candidate) => candidate.typeKey === typeKey);
   return {
     title: 'Timeline',

@@ -12,7 +12,7 @@ export function getStatusValues(records: readonly VaultRecord[]): FieldValues {
   return findLastUpdated(records, STATUS_TYPE_CODES)?.values ?? {};
 }
 
-/** The text for a profile without allergy records. Only an explicit status reads as "none". */
+/** The text for a profile without allergy records. Only an explicit status is printed as "none". */
 export function describeAbsentAllergies(records: readonly VaultRecord[]): string {
   const status = getStatusValues(records).allergyStatus;
   if (status === 'noneKnown') return 'No known allergies';
@@ -21,7 +21,7 @@ export function describeAbsentAllergies(records: readonly VaultRecord[]): string
     : NOT_RECORDED;
 }
 
-/** The text for a profile without current medications. Only an explicit status reads as "none". */
+/** The text for a profile without current medications. Only an explicit status is printed as "none". */
 export function describeAbsentMedications(records: readonly VaultRecord[]): string {
   const status = getStatusValues(records).medicationStatus;
   if (status === 'none') return 'Takes no medication';

@@ -1,7 +1,7 @@
 import {
-  getRecordStatus,
   isCurrentMedication,
   type IsoDate,
+  isPausedMedication,
   type VaultRecord,
 } from '@hearthfile/domain';
 import { partition } from 'es-toolkit';
@@ -37,10 +37,7 @@ export function groupMedications(
   const [current, inactive] = partition(medications, (record) =>
     isCurrentMedication(record, today),
   );
-  const [paused, stopped] = partition(
-    inactive,
-    (record) => getRecordStatus(record, today)?.label === 'Paused',
-  );
+  const [paused, stopped] = partition(inactive, (record) => isPausedMedication(record, today));
 
   return {
     current: {

@@ -1,22 +1,22 @@
 import {
   countDaysBetween,
   formatCount,
-  formatDate,
   formatMonthDay,
+  formatShortDate,
   formatTime,
   type IsoDate,
   type Timestamp,
   toIsoDate,
 } from '@hearthfile/domain';
 import type { VaultCounts } from '@hearthfile/vault';
-import { isSameYear, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 
 /** "Today", "Yesterday", "Jan 6", or "Dec 28, 2026" in another year. */
 export function formatBackupDay(createdAt: Timestamp, today: IsoDate): string {
   const date = toIsoDate(parseISO(createdAt));
   if (date === today) return 'Today';
   if (countDaysBetween(date, today) === 1) return 'Yesterday';
-  return isSameYear(parseISO(date), parseISO(today)) ? formatMonthDay(date) : formatDate(date);
+  return formatShortDate(date, today);
 }
 
 /** "Dec 28, 6:47 PM" */

@@ -1,7 +1,6 @@
 import {
   formatCount,
-  formatDate,
-  formatMonthDay,
+  formatShortDate,
   getRecordType,
   HISTORY_EVENT_LABELS,
   type IsoDate,
@@ -24,7 +23,5 @@ export function describeDocument(
     return `PDF, ${pageCount ? formatCount(pageCount, 'page') : 'needs a password'}`;
 
   const date = toIsoDate(new Date(createdAt));
-  if (date === today) return 'Today';
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return isThisYear ? formatMonthDay(date) : formatDate(date);
+  return date === today ? 'Today' : formatShortDate(date, today);
 }

@@ -1,5 +1,5 @@
 import {
-  describeDistance,
+  formatRelativeDate,
   getRecordTitle,
   getRecordType,
   getReminderUrgency,
@@ -36,7 +36,7 @@ export function ReminderRow({ reminder, today, action }: ReminderRowProps): Reac
       subtitle={getReminderSubtitle(reminder)}
       badge={
         !action && (
-          <Badge label={describeDistance(expiresOn, today)} tone={URGENCY_TONES[urgency]} />
+          <Badge label={formatRelativeDate(expiresOn, today)} tone={URGENCY_TONES[urgency]} />
         )
       }
       action={

@@ -1,8 +1,10 @@
-import { listTimelineFilters, type TimelineEntry } from '@hearthfile/domain';
+import {
+  filterTimeline,
+  groupTimelineByYear,
+  listTimelineFilters,
+  type TimelineEntry,
+} from '@hearthfile/domain';
 import type { Option } from '@hearthfile/ui';
-import { groupBy, orderBy } from 'es-toolkit';
-
-const YEAR_LENGTH = 4;
 
 interface TimelineView {
   filterOptions: Option<string | null>[];
@@ -18,9 +20,7 @@ export function buildTimelineView(
 ): TimelineView {
   const filters = listTimelineFilters(entries);
   const typeKey = filters.find((filter) => filter.typeKey === selectedTypeKey)?.typeKey ?? null;
-  const visibleEntries = entries.filter((entry) => typeKey === null || entry.typeKey === typeKey);
-  const entriesByYear = groupBy(visibleEntries, ({ date }) => date.slice(0, YEAR_LENGTH));
-  const sections = Object.entries(entriesByYear).map(([key, data]) => ({ key, data }));
+  const years = groupTimelineByYear(filterTimeline(entries, typeKey));
 
   return {
     filterOptions: [
@@ -28,6 +28,6 @@ export function buildTimelineView(
       ...filters.map(({ typeKey: value, label }) => ({ value, label })),
     ],
     typeKey,
-    sections: orderBy(sections, ['key'], ['desc']),
+    sections: years.map(({ year, yearEntries }) => ({ key: year, data: yearEntries })),
   };
 }

@@ -10,7 +10,7 @@ import {
   buildAllergyBlocks,
   buildContactBlocks,
   buildMedicationBlocks,
-  buildRemainderTable,
+  buildTableOmittingFields,
   buildVetBlocks,
 } from './careBlocks';
 import { listCareRecords } from './listCareRecords';
@@ -22,7 +22,7 @@ interface EmergencySummary extends Printout {
 /** The fields of `healthSummary` that are printed as alerts, after the allergies. */
 const ALERT_KEYS = ['criticalAlerts', 'treatmentsToAvoid'];
 
-const BACKGROUND_SECTIONS: readonly { heading: Heading; typeCodes: readonly string[] }[] = [
+const SECONDARY_SECTIONS: readonly { heading: Heading; typeCodes: readonly string[] }[] = [
   { heading: { text: 'Conditions', icon: 'activity' }, typeCodes: ['condition'] },
   {
     heading: { text: 'Health details', icon: 'heart-pulse' },
@@ -51,13 +51,13 @@ function listAlertRows(records: readonly VaultRecord[], options: FormatOptions):
   );
 }
 
-function buildBackgroundBlocks(
+function buildSecondaryBlocks(
   records: readonly VaultRecord[],
   options: FormatOptions,
 ): CareBlock[] {
   const omittedKeys = [...STATUS_KEYS, ...ALERT_KEYS, 'bloodType'];
-  return BACKGROUND_SECTIONS.flatMap(({ heading, typeCodes }) =>
-    buildRemainderTable(heading, filterByType(records, typeCodes), omittedKeys, options),
+  return SECONDARY_SECTIONS.flatMap(({ heading, typeCodes }) =>
+    buildTableOmittingFields(heading, filterByType(records, typeCodes), omittedKeys, options),
   );
 }
 
@@ -92,7 +92,7 @@ export function buildEmergencySummary(
       ...buildContactBlocks(careRecords, options),
       ...buildVetBlocks(careRecords, options),
       ...buildMedicationBlocks(careRecords, options),
-      ...buildBackgroundBlocks(careRecords, options),
+      ...buildSecondaryBlocks(careRecords, options),
     ],
   };
 }

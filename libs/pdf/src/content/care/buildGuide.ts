@@ -78,8 +78,9 @@ export function getGuideDefinition({ kind }: Pick<Profile, 'kind'>): GuideDefini
 }
 
 function summarizeRecord(record: VaultRecord): string {
-  const hasTitle = getRecordType(record.typeCode).titleKeys.length > 0;
-  return (!hasTitle && getRecordSubtitle(record)) || getRecordTitle(record);
+  const hasTitleKeys = getRecordType(record.typeCode).titleKeys.length > 0;
+  if (hasTitleKeys) return getRecordTitle(record);
+  return getRecordSubtitle(record) || getRecordTitle(record);
 }
 
 export function listGuideSections(

@@ -30,17 +30,17 @@ export function buildAlert(rows: Row[]): AlertBlock[] {
   return rows.length > 0 ? [{ kind: 'alert', rows }] : [];
 }
 
-/** A table of `records` without `omittedKeys`. A record that has no other value gets no row. */
-export function buildRemainderTable(
+/** A record that has values only for `omittedKeys` gets no row. */
+export function buildTableOmittingFields(
   heading: Heading,
   records: readonly VaultRecord[],
   omittedKeys: readonly string[],
   options: FormatOptions,
 ): CareBlock[] {
-  const remainders = records
+  const printedRecords = records
     .map((record) => omitFields(record, omittedKeys))
     .filter((record) => listRecordDetails(record, options).length > 0);
-  return buildTable(heading, TITLED_TEXT_TABLE, remainders, options);
+  return buildTable(heading, TITLED_TEXT_TABLE, printedRecords, options);
 }
 
 function buildAllergyRow(allergy: VaultRecord, options: FormatOptions): Row {

@@ -11,7 +11,7 @@ import {
   buildAllergyBlocks,
   buildContactBlocks,
   buildMedicationBlocks,
-  buildRemainderTable,
+  buildTableOmittingFields,
   buildVetBlocks,
   CONTACT_TYPE_CODES,
   VET_TYPE_CODES,
@@ -37,7 +37,7 @@ const OTHER_ROUTINE_TYPE_CODES = [
   'petToileting',
 ];
 
-/** Each type gets its own heading. A type whose records have no title prints one row a field. */
+/** Each type gets its own heading. A type whose records have no title prints one row per field. */
 function buildTypeBlocks(
   records: readonly VaultRecord[],
   typeCodes: readonly string[],
@@ -85,7 +85,7 @@ function buildPetFeedingBlocks(
 function buildAboutPetBlocks(records: readonly VaultRecord[], options: FormatOptions): CareBlock[] {
   const heading = getTypeHeading('petDetails');
   const omittedKeys = [...STATUS_KEYS, 'breed', 'colorAndMarkings'];
-  return buildRemainderTable(
+  return buildTableOmittingFields(
     heading,
     filterByType(records, ABOUT_PET_TYPE_CODES),
     omittedKeys,

@@ -1,4 +1,9 @@
-import { getRecordStatus, type IsoDate, type VaultRecord } from '@hearthfile/domain';
+import {
+  getRecordStatus,
+  type IsoDate,
+  isPausedMedication,
+  type VaultRecord,
+} from '@hearthfile/domain';
 import { sortBy } from 'es-toolkit';
 
 import { filterByType, omitFields } from '../selectRecords';
@@ -8,10 +13,9 @@ const ADMINISTRATIVE_KEYS = ['allergenType', 'callOrder', 'confirmedBy', 'lotNum
 /** Printed only when the answer is yes. */
 const CONTACT_FLAG_KEYS = ['hasKey', 'isDecisionMaker'];
 
-/** A paused medication stays, because a caregiver must know not to give it. */
-function isRelevant(record: VaultRecord, today: IsoDate): boolean {
-  const status = getRecordStatus(record, today);
-  return !status?.isInactive || status.label === 'Paused';
+/** A paused medication is included, because a caregiver must know not to give it. */
+function isActiveOrPaused(record: VaultRecord, today: IsoDate): boolean {
+  return !getRecordStatus(record, today)?.isInactive || isPausedMedication(record, today);
 }
 
 function listRedundantKeys({ values }: VaultRecord, today: IsoDate): string[] {
@@ -32,6 +36,6 @@ export function listCareRecords(records: readonly VaultRecord[], today: IsoDate)
   const supersededWeights = weights.slice(0, -1);
 
   return sortBy(records, [({ values }) => values.callOrder ?? Infinity])
-    .filter((record) => isRelevant(record, today) && !supersededWeights.includes(record))
+    .filter((record) => isActiveOrPaused(record, today) && !supersededWeights.includes(record))
     .map((record) => omitFields(record, listRedundantKeys(record, today)));
 }

@@ -34,7 +34,7 @@ function omitOverriddenStatuses(content: ProfileContent, today: IsoDate): Profil
   return { ...content, records: content.records.map((record) => omitFields(record, keys)) };
 }
 
-/** A whole profile states what it lacks, because a missing section would read as "none". */
+/** A whole-profile export names absent data, because a missing section would imply "none". */
 function buildAbsenceBlocks({ profile, records }: ProfileContent, today: IsoDate): TextBlock[] {
   if (profile.kind === 'home')
     return records.length === 0 ? [{ kind: 'text', text: 'Nothing is recorded yet.' }] : [];
@@ -58,7 +58,7 @@ function buildAbsenceBlocks({ profile, records }: ProfileContent, today: IsoDate
   return blocks;
 }
 
-function getTitle(
+function getExportTitle(
   { records: [record] }: ProfileContent,
   itemIds: ExportSelection['itemIds'],
 ): string {
@@ -88,7 +88,7 @@ export function buildExport(
   );
 
   return {
-    title: getTitle(selected, itemIds),
+    title: getExportTitle(selected, itemIds),
     profile,
     subtitle: joinDetails([
       profile.species,
