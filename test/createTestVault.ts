@@ -3,7 +3,7 @@ import { openVault, type Vault } from '@hearthfile/vault';
 import { buildProfile } from './builders';
 import { createTestPhone, type TestPhone } from './createTestPhone';
 
-export interface TestVault {
+interface TestVault {
   phone: TestPhone;
   vault: Vault;
   /** The id of the vault's one profile, Maya Rivera. */

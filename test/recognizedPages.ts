@@ -8,7 +8,7 @@ const ROW_PITCH_PX = 30;
 /** Engines differ in what they report as a line: a whole row, a run of close words, or one word. */
 const LINE_PATTERNS = { row: /\S.*/g, phrase: /\S+( \S+)*/g, word: /\S+/g };
 
-export interface PageOptions {
+interface PageOptions {
   lineUnit?: keyof typeof LINE_PATTERNS;
   /** Clockwise. */
   rotationDegrees?: number;

@@ -10,7 +10,7 @@ export const PASSPORT_SCAN = buildDocument('passport scan '.repeat(1000), {
   fileName: 'Passport.jpg',
 });
 
-export interface FamilyPhone extends BackupPhone {
+interface FamilyPhone extends BackupPhone {
   /** Maya Rivera. */
   profileId: string;
   /** Her passport, with `PASSPORT_SCAN` attached. */

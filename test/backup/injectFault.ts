@@ -1,11 +1,11 @@
 import type { DeviceServices } from '@hearthfile/device';
 
 /** `single` fails one call. `kill` fails every later call too, so no error handler has an effect. */
-export type FaultMode = 'single' | 'kill';
+type FaultMode = 'single' | 'kill';
 
 type AsyncMethods = Record<string, (...parameters: unknown[]) => Promise<unknown>>;
 
-export interface InjectedFault {
+interface InjectedFault {
   wasTriggered(): boolean;
   removeFault(): void;
 }

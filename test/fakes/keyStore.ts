@@ -2,7 +2,7 @@ import { createKeyStore, type Keychain } from '@hearthfile/backup';
 import { nodeCrypto } from '@hearthfile/dev/stand-ins/nodeCrypto';
 import type { KeyStore } from '@hearthfile/device';
 
-export interface FakeKeychain extends Keychain {
+interface FakeKeychain extends Keychain {
   /** Key bytes by keyId. */
   readonly items: Map<string, Uint8Array>;
   /** While true, every call rejects, as on a phone that was not unlocked since it started. */

@@ -19,7 +19,7 @@ interface Cipher {
 }
 
 /** The part of Node's `crypto` API that react-native-quick-crypto has too. */
-export interface CryptoModule {
+interface CryptoModule {
   randomBytes(byteCount: number): Uint8Array;
   randomUUID(): string;
   createHash(algorithm: 'sha256'): Digest;
@@ -43,7 +43,7 @@ export interface CryptoModule {
   ): Cipher & { setAuthTag(tag: Uint8Array): unknown };
 }
 
-export interface TextCodec {
+interface TextCodec {
   encodeBase64(bytes: Uint8Array): string;
   decodeUtf8(bytes: Uint8Array): string;
 }

@@ -1,4 +1,3 @@
-export type { PdfFile } from './assembly/finishJob';
 export { buildPrintout, type PrintRequest } from './content/buildPrintout';
 export { buildEmergencySummary } from './content/care/buildEmergencySummary';
 export {

@@ -13,7 +13,7 @@ interface RecordTypeQuery {
   query: string;
 }
 
-export interface RecordTypeGroup {
+interface RecordTypeGroup {
   category: CategoryCode;
   recordTypes: RecordType[];
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { CATEGORY_CODES } from '../catalog/types';
 
 export const AUTO_LOCK_SECONDS_OPTIONS = [0, 60, 300] as const;
-export const COLOR_SCHEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+const COLOR_SCHEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
 /** A missing or invalid stored value falls back to its default. */
 export const settingsSchema = z.object({

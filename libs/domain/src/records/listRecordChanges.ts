@@ -16,7 +16,7 @@ export interface FieldChange {
   nextValue: FieldValue | null;
 }
 
-export interface RecordChange {
+interface RecordChange {
   id: string;
   changedAt: Timestamp;
   changes: FieldChange[];

@@ -2,7 +2,7 @@ import type { IsoDate } from '../entities/primitives';
 import type { FieldValues } from '../entities/record';
 import type { TypedValues } from './fieldValues';
 
-export interface RecordStatus {
+interface RecordStatus {
   label: string;
   tone: 'danger' | 'neutral';
   /** True when the record does not apply at present. */

@@ -17,7 +17,7 @@ export type TimelineEntry = {
   documentCount: number;
 } & ({ kind: 'record'; record: VaultRecord } | { kind: 'event'; event: HistoryEvent });
 
-export interface TimelineFilter {
+interface TimelineFilter {
   typeKey: string;
   label: string;
 }

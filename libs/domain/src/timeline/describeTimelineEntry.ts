@@ -10,7 +10,7 @@ import { getRecordSubtitle, getRecordTitle } from '../records';
 import { formatCount } from '../text/phrases';
 import type { TimelineEntry } from './buildTimeline';
 
-export interface TimelineEntryText {
+interface TimelineEntryText {
   /** "Oct 3" or "Oct 3 – 7". The section heading shows the start year. */
   dateLabel: string;
   /** The type of a record, or the length of a hospital stay. */

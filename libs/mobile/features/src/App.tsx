@@ -35,7 +35,7 @@ export function App({ services, views }: AppProps): ReactNode {
   );
 }
 
-/** Mounted by the first unlock, and only covered by later locks. */
+/** Mounts at the first unlock and stays mounted during later locks. */
 function UnlockedApp(): ReactNode {
   return (
     <ToastHost>

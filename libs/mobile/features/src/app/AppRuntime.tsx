@@ -14,7 +14,7 @@ import {
 } from '../settings/loadSettingsStore';
 import { useRequiredContext } from './useRequiredContext';
 
-/** What exists from launch, before the vault is unlocked. */
+/** The services and stores that are available before the first unlock. */
 interface AppRuntime {
   services: DeviceServices;
   settingsStore: AppSettingsStore;
@@ -27,7 +27,7 @@ const AppRuntimeContext = createContext<AppRuntime | null>(null);
 async function createAppRuntime(services: DeviceServices): Promise<AppRuntime> {
   const [settingsStore] = await Promise.all([
     loadSettingsStore(services.settingsStore),
-    // A failed sweep must not stop the launch; the next launch repeats it.
+    // A failure must not block the launch; the next launch clears the cache again.
     clearCache(services).catch(noop),
   ]);
   const lockStore = createLockStore(

@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { createContext, useEffect } from 'react';
 
+import { DISK_FULL_MESSAGE } from '../shared/diskFullMessage';
 import { useRequiredContext } from './useRequiredContext';
 
 /** The prefix of every query that the vault's change event refreshes. */
@@ -52,7 +53,7 @@ export function useVaultQuery<Data>(
 
 function describeSaveError(error: unknown): string {
   return isDeviceError(error, 'diskFull')
-    ? 'This phone is out of space. Free some up, then try again.'
+    ? DISK_FULL_MESSAGE
     : 'Couldn’t save that. Please try again.';
 }
 

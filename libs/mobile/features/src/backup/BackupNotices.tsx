@@ -9,7 +9,7 @@ import { PausedBanner } from './status/PausedBanner';
 import { SuggestionCard } from './SuggestionCard';
 import { useBackup, useBackupStatus } from './useBackup';
 
-/** What Home says about backups. Usually that is nothing. */
+/** The backup banners and suggestions on Home. */
 export function BackupNotices(): ReactNode {
   const navigation = useAppNavigation();
   const backup = useBackup();

@@ -12,7 +12,6 @@ import { PausedBanner } from './status/PausedBanner';
 import { SkippedFilesBanner } from './status/SkippedFilesBanner';
 import { useBackupStatus } from './useBackup';
 
-/** The backup part of Settings. */
 export function BackupSettings(): ReactNode {
   const navigation = useAppNavigation();
   const phase = useBackupStatus(getBackupPhase);
@@ -28,7 +27,7 @@ export function BackupSettings(): ReactNode {
         <Row
           icon={History}
           title="Restore points"
-          value={String(pointCount || 'None')}
+          value={pointCount > 0 ? String(pointCount) : 'None'}
           onPress={() => navigation.navigate('RestorePoints')}
         />
         <Row

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useServices, useSettingsStore } from '../app/AppRuntime';
 
-/** Sets an unreadable vault aside and returns to First run, which then finds its backups. */
+/** Archives an unreadable vault and returns to First run, which then finds its backups. */
 export function ReplaceVaultButton({ onArchive }: { onArchive: () => void }): ReactNode {
   const services = useServices();
   const settingsStore = useSettingsStore();

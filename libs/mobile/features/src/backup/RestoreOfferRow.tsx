@@ -5,7 +5,7 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 
 import { useToday } from '../app/useToday';
-import { formatBackupDay, formatCounts } from './describeBackup';
+import { formatBackupDay, formatVaultCounts } from './describeBackup';
 
 export function RestoreOfferRow({ offer: { header } }: { offer: RestorePoint }): ReactNode {
   const today = useToday();
@@ -15,7 +15,7 @@ export function RestoreOfferRow({ offer: { header } }: { offer: RestorePoint }):
       title="We found your vault"
       subtitle={
         header
-          ? joinDetails([formatBackupDay(header.createdAt, today), ...formatCounts(header)])
+          ? joinDetails([formatBackupDay(header.createdAt, today), ...formatVaultCounts(header)])
           : 'Backed up from another phone'
       }
     />

@@ -29,6 +29,6 @@ export function describeLastBackup(lastBackupAt: Timestamp | null): string {
 }
 
 /** ["6 profiles", "38 documents"] */
-export function formatCounts({ profileCount, documentCount }: VaultCounts): string[] {
+export function formatVaultCounts({ profileCount, documentCount }: VaultCounts): string[] {
   return [formatCount(profileCount, 'profile'), formatCount(documentCount, 'document')];
 }

@@ -10,7 +10,7 @@ interface AttachmentPreviewProps {
   onClose: () => void;
 }
 
-/** Enlarges an attachment above an editor, which stays as it is. */
+/** Shows `attachment` in an overlay, so the editor below stays mounted. */
 export function AttachmentPreview({
   attachment,
   onRemove,

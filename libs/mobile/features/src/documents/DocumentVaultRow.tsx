@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 
 import { useVaultQuery } from '../app/vaultQueries';
 import { abbreviateMinutes } from '../backup/status/describeStatus';
-import { useStatusTexts } from '../backup/status/useStatusTexts';
+import { useBackupStatusTexts } from '../backup/status/useBackupStatusTexts';
 import { useAppNavigation } from '../navigation/routes';
 
 export function DocumentVaultRow(): ReactNode {
   const navigation = useAppNavigation();
-  const backupStatus = useStatusTexts();
+  const backupStatus = useBackupStatusTexts();
   const { data: documentCount } = useVaultQuery(['documentCount'], (vault) =>
     vault.documents.countDocuments(),
   );

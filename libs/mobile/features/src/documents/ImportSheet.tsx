@@ -5,14 +5,14 @@ import type { ReactNode } from 'react';
 import { useFileImport } from './useFileImport';
 import { usePickActions } from './usePickActions';
 
-export const READING_TEXTS = {
+export const IMPORT_PROGRESS_TEXTS = {
   title: 'Reading your document',
   message: 'It’s read right on this phone.',
 };
 
 interface ImportSheetProps {
   title: string;
-  /** Whether the choice of source is shown. The import goes on after it has closed. */
+  /** Whether the choice of source is shown. The import continues after it has closed. */
   isOpen: boolean;
   onClose: () => void;
   onImport: (files: ImportedFile[]) => void;
@@ -29,7 +29,7 @@ export function ImportSheet({ title, isOpen, onClose, onImport }: ImportSheetPro
 
   if (progress) {
     return (
-      <Sheet {...READING_TEXTS} onClose={cancelImport}>
+      <Sheet {...IMPORT_PROGRESS_TEXTS} onClose={cancelImport}>
         <ProgressBar {...progress} />
         <Button variant="secondary" label="Cancel" onPress={cancelImport} />
       </Sheet>

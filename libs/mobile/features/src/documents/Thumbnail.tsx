@@ -13,7 +13,7 @@ interface ThumbnailProps {
   height: number;
 }
 
-/** A whole page on a muted ground, or an icon while there is no picture of it. */
+/** The uncropped thumbnail, or a placeholder icon while none is available. */
 export function Thumbnail({ content, height }: ThumbnailProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();

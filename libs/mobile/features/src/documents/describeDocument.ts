@@ -8,7 +8,7 @@ import {
 } from '@hearthfile/domain';
 import type { DocumentSummary } from '@hearthfile/vault';
 
-/** What the document is attached to, which says more than a camera's file name. */
+/** The label of the owning record type or event kind. `fileName` is the fallback. */
 export function getDocumentTitle({ typeCode, eventKind, fileName }: DocumentSummary): string {
   if (typeCode) return getRecordType(typeCode).label;
   return eventKind && eventKind !== 'other' ? HISTORY_EVENT_LABELS[eventKind].label : fileName;

@@ -5,12 +5,12 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../app/AppRuntime';
 import { useShowImportError } from './useShowImportError';
 
-export interface ImportProgress {
+interface ImportProgress {
   fraction: number;
   label: string;
 }
 
-export interface FileImport {
+interface FileImport {
   /** Null while no import runs. */
   progress: ImportProgress | null;
   /** Resolves the files that were accepted, or null after a cancellation. It never rejects. */
@@ -32,7 +32,7 @@ export function useFileImport(): FileImport {
     const fileCount = pickedFiles.length;
     const importedFiles: ImportedFile[] = [];
 
-    // The loop goes on after an abort, because importFile is what deletes each picked file.
+    // The loop continues after an abort, because importFile deletes each picked file.
     for (const [index, pickedFile] of pickedFiles.entries()) {
       const label = fileCount > 1 ? `Reading ${index + 1} of ${fileCount}` : 'Reading';
       const onProgress = (fraction: number): void =>

@@ -7,7 +7,7 @@ import { useShowImportError } from './useShowImportError';
 
 const MAX_PICKED_FILE_COUNT = 10;
 
-/** One action a source: camera, photos and PDF. `onPick` is not called when the user cancels. */
+/** One action per source: camera, photos and PDF. `onPick` is not called when the user cancels. */
 export function usePickActions(onPick: (pickedFiles: PickedFile[]) => void): Action[] {
   const { filePicker } = useServices();
   const showImportError = useShowImportError();

@@ -3,6 +3,7 @@ import { ImportError } from '@hearthfile/scanning';
 import { useShowToast } from '@hearthfile/ui';
 
 import { useServices } from '../app/AppRuntime';
+import { DISK_FULL_MESSAGE } from '../shared/diskFullMessage';
 
 function describeImportError(error: unknown): string {
   if (error instanceof ImportError) return error.userMessage;
@@ -10,8 +11,7 @@ function describeImportError(error: unknown): string {
     return 'Hearthfile isn’t allowed to use the camera.';
   if (isDeviceError(error, 'unavailable'))
     return 'The camera isn’t available. Choose from photos instead.';
-  if (isDeviceError(error, 'diskFull'))
-    return 'This phone is out of space. Free some up, then try again.';
+  if (isDeviceError(error, 'diskFull')) return DISK_FULL_MESSAGE;
   return 'Couldn’t open that file. Please try again.';
 }
 

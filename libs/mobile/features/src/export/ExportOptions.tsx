@@ -3,7 +3,7 @@ import type { ExportSelection } from '@hearthfile/pdf';
 import { Card, SwitchRow } from '@hearthfile/ui';
 import type { ReactNode } from 'react';
 
-export type ExportOptionValues = Omit<ExportSelection, 'itemIds'>;
+type ExportOptionValues = Omit<ExportSelection, 'itemIds'>;
 
 export const DEFAULT_EXPORT_OPTIONS: ExportOptionValues = {
   shouldIncludeAttachments: false,

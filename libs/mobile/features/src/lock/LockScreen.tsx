@@ -25,10 +25,10 @@ export function LockScreen(): ReactNode {
   // Otherwise the back gesture would reach the navigator below the gate.
   useSystemBack(() => BackHandler.exitApp());
 
-  const needsPasscode = hasAuthenticationFailed || lockMethod === 'unavailable';
+  const isPasscodeRequired = hasAuthenticationFailed || lockMethod === 'unavailable';
   const footer = (
     <>
-      {needsPasscode && (
+      {isPasscodeRequired && (
         <Banner
           isAlert
           tone="warning"
@@ -43,7 +43,7 @@ export function LockScreen(): ReactNode {
         isBusy={isAuthenticating}
         onPress={() => void unlockVault()}
       />
-      {needsPasscode && (
+      {isPasscodeRequired && (
         <Button
           variant="secondary"
           label="Open settings"
@@ -56,7 +56,7 @@ export function LockScreen(): ReactNode {
   return (
     <Screen footer={footer}>
       <ScreenScrollView>
-        <View style={styles.identity}>
+        <View style={styles.logo}>
           <AppMark size={96} />
           <Text role="heading" variant="heading" style={styles.name}>
             Hearthfile
@@ -71,7 +71,7 @@ export function LockScreen(): ReactNode {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  identity: {
+  logo: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

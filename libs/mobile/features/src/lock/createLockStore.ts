@@ -1,4 +1,4 @@
-import type { Authenticator, LockMethod } from '@hearthfile/device';
+import type { AuthenticationResult, Authenticator, LockMethod } from '@hearthfile/device';
 import { type AppStateStatus, Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -14,7 +14,7 @@ export interface LockState {
   isAuthenticating: boolean;
   /** The last attempt ended in an error or an unknown result, rather than a cancellation. */
   hasAuthenticationFailed: boolean;
-  /** Null until the phone has answered. */
+  /** Null until `getLockMethod` settles. */
   lockMethod: LockMethod | null;
   backgroundPeriod: BackgroundPeriod | null;
   lockVault: () => void;
@@ -49,7 +49,7 @@ export function createLockStore(
       }
     }
 
-    async function authenticateUser(): Promise<string> {
+    async function authenticateUser(): Promise<AuthenticationResult | 'failed'> {
       if ((await refreshLockMethod()) === 'unavailable') return 'failed';
       return runSystemActivity(() => authenticator.authenticateUser('Unlock your vault')).catch(
         () => 'failed',

@@ -12,7 +12,7 @@ function overrideMethods<Service extends object>(
 
 /**
  * Android reports `background` for every activity that the app opens.
- * Each such call goes through `runActivity`, so that no feature has to think of the auto-lock.
+ * Each such call goes through `runActivity`, so that no feature has to handle the auto-lock.
  */
 export function exemptSystemActivities(
   services: DeviceServices,

@@ -20,7 +20,7 @@ const PRESENTATIONS = {
   unavailable: { icon: LockOpen, status: 'No device passcode is set' },
 } satisfies Record<LockMethod, LockMethodPresentation>;
 
-/** How the vault is protected, in the phone's own words. */
+/** The icon and status text of the current `lockMethod`. */
 export function useLockMethod(): LockMethodPresentation {
   return PRESENTATIONS[useLockState((state) => state.lockMethod) ?? 'unavailable'];
 }

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { BackupNotices } from '../backup/BackupNotices';
 import { DocumentVaultRow } from '../documents/DocumentVaultRow';
 import { useAppNavigation } from '../navigation/routes';
-import { AttentionRow } from '../reminders/AttentionRow';
+import { DueRemindersRow } from '../reminders/DueRemindersRow';
 import { useDueReminders } from '../reminders/useReminders';
 import { FallbackPage, Page } from '../shared/Page';
 import { FamilyIllustration } from './FamilyIllustration';
@@ -46,7 +46,7 @@ export function HomeScreen(): ReactNode {
         ) : (
           <Card>
             {dueReminders[0] && (
-              <AttentionRow dueCount={dueReminders.length} earliestReminder={dueReminders[0]} />
+              <DueRemindersRow dueCount={dueReminders.length} earliestReminder={dueReminders[0]} />
             )}
             <DocumentVaultRow />
           </Card>

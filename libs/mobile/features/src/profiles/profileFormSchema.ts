@@ -22,8 +22,8 @@ export const profileFormSchema = z
   })
   .transform(({ species, birthDate, ...inputs }): ProfileInput => ({
     ...inputs,
-    species: (inputs.kind === 'pet' && species) || null,
-    birthDate: (inputs.kind !== 'home' && birthDate) || null,
+    species: inputs.kind === 'pet' && species !== '' ? species : null,
+    birthDate: inputs.kind !== 'home' && birthDate !== '' ? birthDate : null,
   }));
 
 type ProfileFormInputs = z.input<typeof profileFormSchema>;

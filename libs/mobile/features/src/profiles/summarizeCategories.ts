@@ -39,7 +39,11 @@ export function summarizeCategories(
 ): CategorySummary[] {
   const countsByType = new Map(typeCounts.map((count) => [count.typeCode, count.recordCount]));
   const getCount = (type: RecordType): number => countsByType.get(type.code) ?? 0;
-  const storedTypes = orderBy(RECORD_TYPES.filter(getCount), [getCount], ['desc']);
+  const storedTypes = orderBy(
+    RECORD_TYPES.filter((type) => getCount(type) > 0),
+    [getCount],
+    ['desc'],
+  );
 
   const summaries = listCategories(kind, hiddenCategories).map((category) => {
     const types = storedTypes.filter((type) => type.category === category);

@@ -14,13 +14,13 @@ import { URGENCY_TONES } from './urgencyTones';
 interface RecordBadge {
   tone: Tone;
   label: string;
-  /** For a list row. Null when the badge is not worth the room there. */
+  /** The label in a list row. Null when the row shows no badge. */
   shortLabel: string | null;
 }
 
 const SHORT_URGENCY_LABELS = { overdue: 'Overdue', dueNow: 'Due', upcoming: null };
 
-/** A stopped record has no due date; otherwise a due date outranks the status. */
+/** A stopped record has no due date; otherwise a due date takes precedence over the status. */
 export function getRecordBadge(
   record: VaultRecord,
   today: IsoDate,
@@ -35,7 +35,7 @@ export function getRecordBadge(
   };
   if (!expiresOn || status?.isInactive) return statusBadge;
 
-  // A dismissed reminder makes the expiry as unobtrusive as a distant one.
+  // The expiry of a dismissed reminder gets the neutral tone of `upcoming`.
   const urgency =
     reminderState === 'dismissed'
       ? 'upcoming'

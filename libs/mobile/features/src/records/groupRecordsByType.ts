@@ -3,7 +3,7 @@ import type { CardListSection } from '@hearthfile/ui';
 import type { RecordSummary } from '@hearthfile/vault';
 import { groupBy, partition } from 'es-toolkit';
 
-/** One section a type, in catalog order. Stopped and resolved records come last in theirs. */
+/** One section per type, in catalog order. Stopped and resolved records come last in theirs. */
 export function groupRecordsByType(
   records: readonly RecordSummary[],
   today: IsoDate,

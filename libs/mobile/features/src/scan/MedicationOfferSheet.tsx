@@ -11,7 +11,7 @@ import type { RecordInput, Vault } from '@hearthfile/vault';
 import type { ReactNode } from 'react';
 
 import { useVaultMutation, useVaultQuery } from '../app/vaultQueries';
-import { createEmptyRecord } from '../records/editor/recordFormSchema';
+import { createEmptyRecord, toRecordInput } from '../records/recordInputs';
 
 async function planMedication(
   vault: Vault,
@@ -23,9 +23,7 @@ async function planMedication(
   );
   const stored =
     plan.existingRecord && (await vault.records.getRecordDetail(plan.existingRecord.id));
-  const base = stored
-    ? { ...stored.record, attachments: stored.documents }
-    : createEmptyRecord(profileId, 'medication');
+  const base = stored ? toRecordInput(stored) : createEmptyRecord(profileId, 'medication');
   return { ...base, values: plan.values };
 }
 
@@ -50,13 +48,13 @@ export function MedicationOfferSheet({
 
   const isUpdate = medications?.some((medication) => medication.id);
   const drugNames = formatList(prescriptions.map(getRecordTitle));
-  const owner = getPossessiveName(profile);
+  const possessiveName = getPossessiveName(profile);
   return (
     <Sheet
       title={
         isUpdate
-          ? `Update ${drugNames} in ${owner} medications?`
-          : `Add ${drugNames} to ${owner} medications?`
+          ? `Update ${drugNames} in ${possessiveName} medications?`
+          : `Add ${drugNames} to ${possessiveName} medications?`
       }
       message="The prescription is saved. Guides and the emergency summary list only what’s in Medications."
       onClose={onClose}

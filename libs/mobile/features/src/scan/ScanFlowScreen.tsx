@@ -3,29 +3,29 @@ import { Button, EmptyState, ProgressBar, Screen, ScreenScrollView } from '@hear
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
-import { READING_TEXTS } from '../documents/ImportSheet';
+import { IMPORT_PROGRESS_TEXTS } from '../documents/ImportSheet';
 import { useFileImport } from '../documents/useFileImport';
 import type { ScreenProps } from '../navigation/routes';
 import { ScanNavigator } from './ScanNavigator';
 
-/** Reads the picked files, then hands them to the steps of the scan. */
+/** Imports `pickedFiles`, then passes the result to `ScanNavigator`. */
 export function ScanFlowScreen({ route, navigation }: ScreenProps<'ScanFlow'>): ReactNode {
   const { progress, importFiles } = useFileImport();
   const [files, setFiles] = useState<ImportedFile[] | null>(null);
 
-  const readPickedFiles = useEffectEvent(async () => {
+  const importPickedFiles = useEffectEvent(async () => {
     const importedFiles = await importFiles(route.params.pickedFiles);
     const isEveryFileRefused = importedFiles?.length === 0;
     if (isEveryFileRefused) navigation.goBack();
     else setFiles(importedFiles);
   });
-  useEffect(() => void readPickedFiles(), []);
+  useEffect(() => void importPickedFiles(), []);
 
   if (files) return <ScanNavigator initialFiles={files} />;
   return (
     <Screen footer={<Button variant="secondary" label="Cancel" onPress={navigation.goBack} />}>
       <ScreenScrollView>
-        <EmptyState icon={ScanText} {...READING_TEXTS}>
+        <EmptyState icon={ScanText} {...IMPORT_PROGRESS_TEXTS}>
           {progress && <ProgressBar {...progress} />}
         </EmptyState>
       </ScreenScrollView>

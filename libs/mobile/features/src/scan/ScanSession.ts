@@ -15,7 +15,7 @@ import { useProfiles } from '../profiles/useProfiles';
 import { FALLBACK_TYPE_CODE } from '../records/RecordTypeList';
 import type { ChecklistEntry } from './scannedRecords';
 
-/** What the steps of one scan share. Suggestions hold until the user chooses otherwise. */
+/** The state that the steps of one scan share. A user choice overrides a suggestion. */
 export interface ScanSession {
   files: ImportedFile[];
   recordType: RecordType;
@@ -56,7 +56,7 @@ export function useNewScanSession(initialFiles: ImportedFile[]): ScanSession {
   const [savedRecords, setSavedRecords] = useState<VaultRecord[] | null>(null);
   const { data: allProfiles = [] } = useProfiles();
 
-  const reading = useMemo(() => {
+  const analysis = useMemo(() => {
     const distinctFiles = uniqBy(files, (file) => file.draft.sha256);
     const pages = distinctFiles.flatMap((file) => file.pages);
     const suggestedTypeCode = classifyDocument(pages);
@@ -69,13 +69,13 @@ export function useNewScanSession(initialFiles: ImportedFile[]): ScanSession {
     };
   }, [chosenTypeCode, files]);
 
-  const profiles = allProfiles.filter(({ kind }) => reading.recordType.appliesTo.includes(kind));
-  const profileMatch = matchProfile(profiles, reading.extraction);
+  const profiles = allProfiles.filter(({ kind }) => analysis.recordType.appliesTo.includes(kind));
+  const profileMatch = matchProfile(profiles, analysis.extraction);
   const profileId = chosenProfileId ?? profileMatch?.profileId;
   const profile = profiles.length === 1 ? profiles[0] : profiles.find(({ id }) => id === profileId);
 
   return {
-    ...reading,
+    ...analysis,
     profiles,
     profileMatch,
     profile,

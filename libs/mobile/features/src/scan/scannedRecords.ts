@@ -6,7 +6,7 @@ import type { FieldWarnings } from '../records/editor/FieldInput';
 import { createRecordFormSchema, toRecordFormInputs } from '../records/editor/recordFormSchema';
 
 /** A record as a scan proposes it, with the values that the user should check. */
-export interface ScannedRecord {
+interface ScannedRecord {
   record: RecordInput;
   warnings: FieldWarnings;
 }
@@ -19,7 +19,7 @@ export interface ChecklistEntry extends ScannedRecord {
 }
 
 /** A renewal changes numbers and dates, so one that the scan did not replace may be out of date. */
-function listCarriedOverKeys(base: RecordInput, extracted: ExtractedRecord | undefined): string[] {
+function listRetainedKeys(base: RecordInput, extracted: ExtractedRecord | undefined): string[] {
   const fieldKeys = listFilledFields(base)
     .filter(({ field }) => field.isSensitive || field.type === 'date')
     .map(({ field }) => field.key)
@@ -29,7 +29,7 @@ function listCarriedOverKeys(base: RecordInput, extracted: ExtractedRecord | und
 
 function buildWarnings(base: RecordInput, extracted: ExtractedRecord | undefined): FieldWarnings {
   const warnings: FieldWarnings = {};
-  for (const key of listCarriedOverKeys(base, extracted)) {
+  for (const key of listRetainedKeys(base, extracted)) {
     warnings[key] = { message: 'Kept from before. Check that it’s still right' };
   }
   for (const key of extracted?.lowConfidenceKeys ?? []) {
@@ -41,7 +41,7 @@ function buildWarnings(base: RecordInput, extracted: ExtractedRecord | undefined
   return warnings;
 }
 
-/** Lays what was read over `base`, which is an empty record or the one being updated. */
+/** Merges `extracted` into `base`, which is an empty record or the one being updated. */
 export function applyExtraction(
   base: RecordInput,
   extracted: ExtractedRecord | undefined,

@@ -38,9 +38,9 @@ export const SearchResultRow = memo(function SearchResultRow({
   return (
     <Row
       leading={<ResultTile result={result} />}
-      title={<MarkedText segments={result.title} variant="body" />}
+      title={<HighlightedText segments={result.title} variant="body" />}
       subtitle={
-        result.snippet.length > 0 && <MarkedText segments={result.snippet} variant="caption" />
+        result.snippet.length > 0 && <HighlightedText segments={result.snippet} variant="caption" />
       }
       onPress={openResult}
     />
@@ -65,13 +65,13 @@ function ResultAvatar({ profileId }: { profileId: string }): ReactNode {
   return profile && <ProfileAvatar profile={profile} size="row" />;
 }
 
-interface MarkedTextProps {
+interface HighlightedTextProps {
   segments: readonly TextSegment[];
   /** That of the enclosing text. */
   variant: 'body' | 'caption';
 }
 
-function MarkedText({ segments, variant }: MarkedTextProps): ReactNode {
+function HighlightedText({ segments, variant }: HighlightedTextProps): ReactNode {
   const styles = useStyles();
   return segments.map(({ text, isMatch }, index) =>
     isMatch ? (

@@ -20,7 +20,7 @@ import { SearchResultRow } from './SearchResultRow';
 import { type SearchState, useSearch } from './useSearch';
 
 export function SearchScreen(): ReactNode {
-  const { text, setText, query, showMore } = useSearch();
+  const { text, setText, query, increaseLimit } = useSearch();
   const { groups = [], resultCount = 0, isTruncated, searchedText } = query.data ?? {};
   useAnnouncement(searchedText ? formatCount(resultCount, 'result') : undefined);
 
@@ -50,7 +50,9 @@ export function SearchScreen(): ReactNode {
         getKey={(result) => result.id}
         renderRow={(result) => <SearchResultRow result={result} />}
         emptyState={<SearchPlaceholder query={query} />}
-        footer={isTruncated && <TruncationNotice resultCount={resultCount} onShowMore={showMore} />}
+        footer={
+          isTruncated && <TruncationNotice resultCount={resultCount} onShowMore={increaseLimit} />
+        }
       />
     </Page>
   );

@@ -25,7 +25,7 @@ export interface SearchState {
   text: string;
   query: UseQueryResult<SearchData>;
   setText: (text: string) => void;
-  showMore: () => void;
+  increaseLimit: () => void;
 }
 
 async function readSearchData(
@@ -55,6 +55,6 @@ export function useSearch(): SearchState {
     text,
     query,
     setText: (nextText) => setRequest({ text: nextText, limit: DEFAULT_SEARCH_LIMIT }),
-    showMore: () => setRequest({ text, limit: limit + LIMIT_INCREMENT }),
+    increaseLimit: () => setRequest({ text, limit: limit + LIMIT_INCREMENT }),
   };
 }

@@ -53,7 +53,7 @@ export function SettingsScreen(): ReactNode {
             <Row
               icon={EyeOff}
               title="Hidden sections"
-              value={String(hiddenCategories.length || 'None')}
+              value={hiddenCategories.length > 0 ? String(hiddenCategories.length) : 'None'}
               onPress={() => navigation.navigate('HiddenSections')}
             />
             <Row

@@ -10,7 +10,6 @@ interface FeatureRowProps {
   description: string;
 }
 
-/** One point of an explanation. */
 export function FeatureRow({ icon, palette, title, description }: FeatureRowProps): ReactNode {
   const styles = useStyles();
   return (

@@ -37,7 +37,7 @@ export function FormScreen<Inputs extends FieldValues, Values, Result>({
     mutate(values);
   });
 
-  // An effect runs after the render that turned the guard off, so leaving asks nothing.
+  // The effect runs after the render that deactivates DiscardGuard, so `onSaved` can navigate.
   const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
     if (isSuccess) handleSaved(result);

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '../navigation/routes';
 import { QueryFallback, type QueryFallbackProps } from './QueryFallback';
 
-export interface TaskScreenProps {
+interface TaskScreenProps {
   title: string;
   cancelLabel?: string;
   /** The button at the end of the bar. */

@@ -10,20 +10,20 @@ import { ProfileAvatar } from '../../profiles/ProfileAvatar';
 import { RecordTypeTile } from '../../shared/CatalogTile';
 import { TaskScreen } from '../../shared/TaskScreen';
 import { RestoreTaskView } from '../restore/RestoreTaskView';
+import { useResetToHome } from '../restore/useResetToHome';
 import { useRestoreTask } from '../restore/useRestoreTask';
-import { useReturnHome } from '../restore/useReturnHome';
 import { groupDeletedItems } from './groupDeletedItems';
 import { toggleItem } from './toggleItem';
 
 export function DeletedItemPicker({ deletedItems }: { deletedItems: DeletedItems }): ReactNode {
   const styles = useStyles();
-  const returnHome = useReturnHome();
+  const resetToHome = useResetToHome();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const sections = useMemo(() => groupDeletedItems(deletedItems.items), [deletedItems]);
   const selectionLabel = formatCount(selectedIds.length, 'item');
   const recovery = useRestoreTask(
     (options) => deletedItems.recoverDeletedItems(selectedIds, options),
-    () => returnHome(`Brought back ${selectionLabel}`),
+    () => resetToHome(`Brought back ${selectionLabel}`),
   );
   if (recovery.hasStarted)
     return <RestoreTaskView task={recovery} title={`Bringing back ${selectionLabel}`} />;

@@ -22,12 +22,12 @@ export function getItemTitle({ kind, row }: VaultItem): string {
   }
 }
 
-/** `childCount` is the number of direct children that return with the item. */
+/** `childCount` is the number of direct children that are recovered with the item. */
 export function getItemSubtitle(
   { kind, row, parent }: RecoverableItem,
   childCount: number,
 ): string {
-  const documentCount = childCount > 0 && formatCount(childCount, 'document');
+  const documentCountText = childCount > 0 && formatCount(childCount, 'document');
   switch (kind) {
     case 'profile':
       return joinDetails(['Whole profile', childCount > 0 && formatCount(childCount, 'item')]);
@@ -35,11 +35,11 @@ export function getItemSubtitle(
       const { label } = getRecordType(row.typeCode);
       return joinDetails([
         label === getRecordTitle(row) ? getRecordSubtitle(row) : label,
-        documentCount,
+        documentCountText,
       ]);
     }
     case 'historyEvent':
-      return joinDetails([formatDate(row.startDate), documentCount]);
+      return joinDetails([formatDate(row.startDate), documentCountText]);
     case 'document':
       return joinDetails(['Document', parent && getItemTitle(parent)]);
   }

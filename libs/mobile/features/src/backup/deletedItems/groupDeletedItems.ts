@@ -11,13 +11,13 @@ const KIND_ORDER: readonly RecoverableItem['kind'][] = [
   'document',
 ];
 
-export interface DeletedItemChoice {
+interface DeletedItemChoice {
   item: RecoverableItem;
   title: string;
   subtitle: string;
 }
 
-/** One section a profile. A document that returns with its record or event has no row of its own. */
+/** One section per profile. A document that is recovered with its parent has no row. */
 export function groupDeletedItems(
   items: readonly RecoverableItem[],
 ): CardListSection<DeletedItemChoice>[] {

@@ -2,8 +2,8 @@ import type { RecoverableItem } from '@hearthfile/vault';
 import { difference, union } from 'es-toolkit';
 
 /**
- * Returns the new selection among the listed `items`. A profile's box stands for all of its items,
- * so it checks or clears them, and clearing one of them clears it.
+ * Returns the new selection among the listed `items`. Toggling a parent toggles its children,
+ * and deselecting a child deselects its parent.
  */
 export function toggleItem(
   items: readonly RecoverableItem[],

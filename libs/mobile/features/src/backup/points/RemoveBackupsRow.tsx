@@ -9,7 +9,7 @@ import { View } from 'react-native';
 
 import { useToday } from '../../app/useToday';
 import { useVaultQuery } from '../../app/vaultQueries';
-import { formatBackupDay, formatCounts } from '../describeBackup';
+import { formatBackupDay, formatVaultCounts } from '../describeBackup';
 import { useBackup, useBackupStatus, useDriveName } from '../useBackup';
 import type { PhoneBackups } from './groupRestorePoints';
 
@@ -68,13 +68,13 @@ function PhoneComparison({ phone }: { phone: PhoneBackups }): ReactNode {
         <Row
           icon={Smartphone}
           title={phone.label}
-          subtitle={header ? joinDetails(formatCounts(header)) : 'Contents unknown'}
+          subtitle={header ? joinDetails(formatVaultCounts(header)) : 'Contents unknown'}
           value={header ? formatBackupDay(header.createdAt, today) : undefined}
         />
         <Row
           icon={Smartphone}
           title="This phone"
-          subtitle={counts && joinDetails(formatCounts(counts))}
+          subtitle={counts && joinDetails(formatVaultCounts(counts))}
           value="Now"
         />
       </Card>

@@ -23,8 +23,8 @@ import { groupByPeriod, groupByPhone } from './groupRestorePoints';
 import { RemoveBackupsRow } from './RemoveBackupsRow';
 import { RestoreSheet } from './RestoreSheet';
 
-/** The points arrive through the status. Loads again when the drive returns or shows a new phone. */
-function useLoadingQuery(): UseQueryResult<null> {
+/** Loads the points into the status store, and reloads when `pauseReason` or the offer changes. */
+function useLoadRestorePoints(): UseQueryResult<null> {
   const backup = useBackup();
   const pauseReason = useBackupStatus((status) => status.pauseReason);
   const offerId = useBackupStatus((status) => status.restoreOffer?.id);
@@ -38,7 +38,7 @@ function useLoadingQuery(): UseQueryResult<null> {
 
 export function RestorePointsScreen(): ReactNode {
   const today = useToday();
-  const query = useLoadingQuery();
+  const query = useLoadRestorePoints();
   const points = useBackupStatus((status) => status.restorePoints);
   const offer = useBackupStatus((status) => status.restoreOffer);
   const canRemoveOtherBackups = useBackupStatus((status) => status.canRemoveOtherBackups);

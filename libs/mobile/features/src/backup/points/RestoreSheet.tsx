@@ -4,7 +4,7 @@ import { Button, Sheet } from '@hearthfile/ui';
 import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../../navigation/routes';
-import { formatBackupTime, formatCounts } from '../describeBackup';
+import { formatBackupTime, formatVaultCounts } from '../describeBackup';
 import { useBackupStatus } from '../useBackup';
 
 interface RestoreSheetProps {
@@ -16,7 +16,7 @@ export function RestoreSheet({ point: { id, header }, onClose }: RestoreSheetPro
   const navigation = useAppNavigation();
   const isVaultNew = useBackupStatus(({ storedPhase }) => storedPhase === 'nothingToBackUp');
   const time = header ? formatBackupTime(header.createdAt) : 'this backup';
-  const contents = header ? formatList(formatCounts(header)) : 'what it holds';
+  const contents = header ? formatList(formatVaultCounts(header)) : 'what it holds';
 
   function openScreen(name: 'Restore' | 'DeletedItems'): void {
     onClose();

@@ -2,7 +2,7 @@ import type { RestorePoint, RestorePointState } from '@hearthfile/backup';
 import { formatTime, type IsoDate, joinDetails } from '@hearthfile/domain';
 import type { Tone } from '@hearthfile/ui';
 
-import { formatBackupTime, formatCounts } from '../describeBackup';
+import { formatBackupTime, formatVaultCounts } from '../describeBackup';
 import { isFromToday } from './groupRestorePoints';
 
 interface PointBadge {
@@ -41,7 +41,7 @@ export function describeRestorePoint(
   point: RestorePoint,
   today: IsoDate,
 ): { title: string; subtitle: string; badge: PointBadge } {
-  const counts = point.header ? joinDetails(formatCounts(point.header)) : '';
+  const counts = point.header ? joinDetails(formatVaultCounts(point.header)) : '';
   return {
     title: getTitle(point, today),
     subtitle: point.isPreRestore ? `${counts}\nSaved before a restore` : counts,

@@ -55,7 +55,7 @@ function getPeriodLabel(point: RestorePoint, today: IsoDate): string {
     : format(parseISO(point.header.createdAt), 'MMMM yyyy');
 }
 
-/** One section for today and one a month. A title names its phone only when there are several. */
+/** One section for today and one per month. A title names its phone only when there are several. */
 export function groupByPeriod(
   phones: readonly PhoneBackups[],
   today: IsoDate,

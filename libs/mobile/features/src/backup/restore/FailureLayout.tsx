@@ -7,7 +7,7 @@ interface FailureLayoutProps extends ComponentProps<typeof EmptyState> {
   buttons: ReactNode;
 }
 
-/** Says why a restore stopped. Its last button always leads back to the restore points. */
+/** The layout of a restore failure. Its last button navigates back to the restore points. */
 export function FailureLayout({ buttons, ...contentProps }: FailureLayoutProps): ReactNode {
   const navigation = useAppNavigation();
   useAnnouncement(contentProps.title);

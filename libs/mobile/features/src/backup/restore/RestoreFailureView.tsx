@@ -14,9 +14,9 @@ import { MissingKeyView } from './MissingKeyView';
 import { UnavailableDocumentsView } from './UnavailableDocumentsView';
 import type { RestoreConsents } from './useRestoreTask';
 
-type ExplainedCode = Exclude<RestoreFailure['code'], 'keyMissing' | 'documentsUnavailable'>;
+type GenericFailureCode = Exclude<RestoreFailure['code'], 'keyMissing' | 'documentsUnavailable'>;
 
-const EXPLANATIONS = {
+const FAILURE_TEXTS = {
   corrupt: {
     icon: FileX,
     palette: 'danger',
@@ -65,7 +65,7 @@ const EXPLANATIONS = {
     advice: 'Please try again.',
   },
 } satisfies Record<
-  ExplainedCode,
+  GenericFailureCode,
   { icon: LucideIcon; palette?: PaletteName; title: string; advice: string }
 >;
 
@@ -87,7 +87,7 @@ export function RestoreFailureView({ failure, onRetry }: RestoreFailureViewProps
     );
   }
 
-  const { advice, ...heading } = EXPLANATIONS[failure.code];
+  const { advice, ...heading } = FAILURE_TEXTS[failure.code];
   return (
     <FailureLayout
       {...heading}

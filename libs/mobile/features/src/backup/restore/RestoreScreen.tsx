@@ -3,15 +3,15 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { useBackup } from '../useBackup';
 import { RestoreTaskView } from './RestoreTaskView';
+import { useResetToHome } from './useResetToHome';
 import { useRestoreTask } from './useRestoreTask';
-import { useReturnHome } from './useReturnHome';
 
 export function RestoreScreen({ route }: ScreenProps<'Restore'>): ReactNode {
   const backup = useBackup();
-  const returnHome = useReturnHome();
+  const resetToHome = useResetToHome();
   const task = useRestoreTask(
     (options) => backup.restoreVault(route.params.pointId, options),
-    () => returnHome('Your vault is restored'),
+    () => resetToHome('Your vault is restored'),
   );
   const startTask = useEffectEvent(task.startTask);
   useEffect(() => startTask(), []);

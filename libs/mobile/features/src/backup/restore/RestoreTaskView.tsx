@@ -13,7 +13,7 @@ interface RestoreTaskViewProps {
   message?: string;
 }
 
-/** A whole screen with the task's progress, or with why it stopped. */
+/** A full screen that shows the progress or the failure of `task`. */
 export function RestoreTaskView({
   task,
   title,

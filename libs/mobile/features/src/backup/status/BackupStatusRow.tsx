@@ -9,7 +9,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 
 import { useBackupStatus } from '../useBackup';
-import { useStatusTexts } from './useStatusTexts';
+import { useBackupStatusTexts } from './useBackupStatusTexts';
 
 /** Only a finished upload has the check mark and the accent color. */
 const TILES = {
@@ -24,6 +24,6 @@ const TILES = {
 
 export function BackupStatusRow(): ReactNode {
   const phase = useBackupStatus(getBackupPhase);
-  const { title, detail } = useStatusTexts();
+  const { title, detail } = useBackupStatusTexts();
   return <Row leading={<IconTile {...TILES[phase]} />} title={title} subtitle={detail} />;
 }

@@ -44,12 +44,12 @@ export function describeStatus(status: BackupStatus, driveName: string, now: Dat
   }
 }
 
-/** "Backed up 2 min ago", for a row that has little room. */
+/** "Backed up 2 min ago", for a narrow row. */
 export function abbreviateMinutes(title: string): string {
   return title.replace(/minutes?/, 'min');
 }
 
-/** `detail` is empty when the title says everything. */
+/** `detail` is empty when `title` needs no explanation. */
 export function describePause(reason: PauseReason, driveName: string): StatusTexts {
   const textsByReason = {
     unavailable: { title: SIGN_IN_TITLE, detail: '' },

@@ -4,13 +4,14 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
+import { DISK_FULL_MESSAGE } from '../../shared/diskFullMessage';
 import { TaskScreen } from '../../shared/TaskScreen';
 import { PdfPreview } from './PdfPreview';
 import { usePdfCreation } from './usePdfCreation';
 
 function describeFailure(error: unknown): string {
   return isDeviceError(error, 'diskFull')
-    ? 'This phone is out of space. Free some up, then try again.'
+    ? DISK_FULL_MESSAGE
     : 'Nothing was shared, and your choices are as you left them.';
 }
 

@@ -46,7 +46,7 @@ export function RecordCard({
       <View style={styles.watermark}>
         <Icon icon={icon} size={190} color={onGradientColor} />
       </View>
-      <View style={styles.spread}>
+      <View style={styles.row}>
         <View style={styles.type}>
           <Icon icon={icon} size={22} color={onGradientColor} />
           <Text role="heading" variant="title" style={styles.text}>
@@ -67,7 +67,7 @@ export function RecordCard({
           )}
         </View>
       )}
-      <View style={styles.spread}>
+      <View style={styles.row}>
         <Text variant="secondary" weight="medium" style={styles.text}>
           {profile.name}
         </Text>
@@ -123,7 +123,7 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     borderRadius: radii.sheet,
   },
   watermark: { position: 'absolute', right: -spacing.xl, bottom: -spacing.xl, opacity: 0.09 },
-  spread: {
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

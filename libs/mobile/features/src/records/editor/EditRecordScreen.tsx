@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
 import { FallbackTaskScreen } from '../../shared/TaskScreen';
+import { toRecordInput } from '../recordInputs';
 import { useRecord } from '../useRecord';
 import { StoredRecordForm } from './StoredRecordForm';
 
@@ -9,5 +10,5 @@ export function EditRecordScreen({ route }: ScreenProps<'EditRecord'>): ReactNod
   const query = useRecord(route.params.recordId);
   if (!query.data) return <FallbackTaskScreen title="Edit record" query={query} />;
 
-  return <StoredRecordForm record={{ ...query.data.record, attachments: query.data.documents }} />;
+  return <StoredRecordForm record={toRecordInput(query.data)} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
-import { createEmptyRecord } from './recordFormSchema';
+import { createEmptyRecord } from '../recordInputs';
 import { StoredRecordForm } from './StoredRecordForm';
 
 export function NewRecordScreen({ route }: ScreenProps<'NewRecord'>): ReactNode {

@@ -25,7 +25,7 @@ interface RecordFormProps<Result> extends Omit<
   header?: ReactNode;
 }
 
-/** The editor of every record type, drawn from the catalog. */
+/** The editor of every record type, generated from the catalog. */
 export function RecordForm<Result>({
   record,
   warnings = {},
@@ -45,9 +45,9 @@ export function RecordForm<Result>({
       warning={warnings[field.key]}
     />
   ));
-  // As on a card, the expiry follows the document's number. Without one, it comes last.
-  const expiryIndex =
-    recordType.fields.findIndex((field) => field.isSensitive) + 1 || inputs.length;
+  // The expiry follows the first sensitive field, which is the document's number, or comes last.
+  const identifierIndex = recordType.fields.findIndex((field) => field.isSensitive);
+  const expiryIndex = identifierIndex === -1 ? inputs.length : identifierIndex + 1;
 
   return (
     <FormScreen title={recordType.label} form={form} {...screenProps}>

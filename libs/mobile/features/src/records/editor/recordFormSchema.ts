@@ -1,7 +1,6 @@
 import {
   type Attachment,
   createFieldValuesSchema,
-  DEFAULT_REMINDER_DAYS,
   type FieldInputs,
   getRecordType,
   toFieldInputs,
@@ -18,20 +17,6 @@ export interface RecordFormInputs {
   timelineDate: string;
   notes: string;
   attachments: readonly Attachment[];
-}
-
-export function createEmptyRecord(profileId: string, typeCode: string): RecordInput {
-  return {
-    profileId,
-    typeCode,
-    values: {},
-    notes: '',
-    expiresOn: null,
-    reminderDays: DEFAULT_REMINDER_DAYS,
-    onTimeline: false,
-    timelineDate: null,
-    attachments: [],
-  };
 }
 
 export function toRecordFormInputs(record: RecordInput): RecordFormInputs {

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useVaultQuery } from '../../app/vaultQueries';
 import { AttachmentGrid } from '../../documents/AttachmentGrid';
 import { AttachmentPreview } from '../../documents/AttachmentPreview';
-import { createEmptyRecord } from '../../records/editor/recordFormSchema';
+import { createEmptyRecord } from '../../records/recordInputs';
 import { RecordTypeTile } from '../../shared/CatalogTile';
 import { TaskScreen } from '../../shared/TaskScreen';
 import { buildChecklistEntry } from '../scannedRecords';

@@ -7,7 +7,7 @@ import { useVaultQuery } from '../../app/vaultQueries';
 import { useOpenPage } from '../../navigation/useOpenPage';
 import { useScanSession } from '../ScanSession';
 
-/** Points out a file that is in the vault already, or else a barcode that is worth scanning. */
+/** Warns of a duplicate file, or else suggests scanning the back of a license. */
 export function ScanHint(): ReactNode {
   const { files, recordType } = useScanSession();
   const openPage = useOpenPage();

@@ -6,7 +6,7 @@ import type { ScanStepProps } from '../scanRoutes';
 import { useScanSession } from '../ScanSession';
 import { ReviewHeader } from './ReviewHeader';
 
-/** Edits one entry in memory. The checklist is what saves it. */
+/** Edits one entry in memory. `ChecklistStep` saves it. */
 export function ChecklistEntryStep({
   route,
   navigation,

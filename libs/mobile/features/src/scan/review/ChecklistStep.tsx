@@ -25,7 +25,7 @@ import type { ScanStepProps } from '../scanRoutes';
 import { useAssignedScanSession } from '../ScanSession';
 import { ReviewHeader } from './ReviewHeader';
 
-/** For one sheet that holds many doses or drugs. */
+/** The review of an extraction with several records, such as vaccine doses. */
 export function ChecklistStep({ navigation }: ScanStepProps<'Checklist'>): ReactNode {
   const { colors } = useTheme();
   const {

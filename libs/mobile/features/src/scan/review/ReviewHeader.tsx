@@ -30,7 +30,7 @@ export function ReviewHeader(): ReactNode {
             style={styles.preview}
           >
             <Thumbnail content={draft} height={PREVIEW_HEIGHT} />
-            <View style={styles.enlargeMark}>
+            <View style={styles.enlargeIcon}>
               <IconTile isRound icon={Maximize} size={30} />
             </View>
           </Touchable>
@@ -48,7 +48,7 @@ function HolderMismatchNotice(): ReactNode {
   if (!mismatch) return null;
 
   const { holderName, holderBirthDate } = extraction;
-  const evidence =
+  const mismatchDetail =
     mismatch === 'birthDate' && holderBirthDate
       ? `The birth date on it is ${formatDate(holderBirthDate)}.`
       : `The name on it is ${holderName}.`;
@@ -58,7 +58,7 @@ function HolderMismatchNotice(): ReactNode {
       tone="warning"
       icon={UserRoundX}
       title={`Is this ${getPossessiveName(profile)}?`}
-      message={`${evidence} Go back to choose someone else.`}
+      message={`${mismatchDetail} Go back to choose someone else.`}
     />
   );
 }
@@ -66,5 +66,5 @@ function HolderMismatchNotice(): ReactNode {
 const useStyles = createStyles(({ radii, sizes, spacing }) => ({
   previews: { flexDirection: 'row', gap: sizes.gridGap },
   preview: { flex: 1, borderRadius: radii.card },
-  enlargeMark: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
+  enlargeIcon: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 }));

@@ -2,13 +2,13 @@ import type { RecordInput } from '@hearthfile/vault';
 import { type ReactNode, useState } from 'react';
 
 import { RecordForm } from '../../records/editor/RecordForm';
-import { createEmptyRecord } from '../../records/editor/recordFormSchema';
+import { createEmptyRecord, toRecordInput } from '../../records/recordInputs';
 import { useRecord } from '../../records/useRecord';
 import { FallbackTaskScreen } from '../../shared/TaskScreen';
 import { applyExtraction } from '../scannedRecords';
 import type { ScanStepProps } from '../scanRoutes';
 import { useAssignedScanSession } from '../ScanSession';
-import { ReadingSummary } from './ReadingSummary';
+import { ExtractionSummary } from './ExtractionSummary';
 import { ReviewHeader } from './ReviewHeader';
 
 export function ReviewStep({ route }: ScanStepProps<'Review'>): ReactNode {
@@ -25,7 +25,7 @@ function UpdateReview({ recordId }: { recordId: string }): ReactNode {
   const query = useRecord(recordId);
   if (!query.data) return <FallbackTaskScreen title="Review" query={query} />;
 
-  return <ReviewForm base={{ ...query.data.record, attachments: query.data.documents }} />;
+  return <ReviewForm base={toRecordInput(query.data)} />;
 }
 
 function ReviewForm({ base }: { base: RecordInput }): ReactNode {
@@ -41,7 +41,7 @@ function ReviewForm({ base }: { base: RecordInput }): ReactNode {
       header={
         <>
           <ReviewHeader />
-          <ReadingSummary warningCount={Object.keys(warnings).length} />
+          <ExtractionSummary warningCount={Object.keys(warnings).length} />
         </>
       }
       cancelLabel="Back"

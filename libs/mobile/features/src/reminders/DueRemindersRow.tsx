@@ -9,12 +9,12 @@ import { useAppNavigation } from '../navigation/routes';
 import { URGENCY_TONES } from '../records/urgencyTones';
 import { describeDueReminder } from './describeReminders';
 
-interface AttentionRowProps {
+interface DueRemindersRowProps {
   dueCount: number;
   earliestReminder: ReminderSummary;
 }
 
-export function AttentionRow({ dueCount, earliestReminder }: AttentionRowProps): ReactNode {
+export function DueRemindersRow({ dueCount, earliestReminder }: DueRemindersRowProps): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
   const tone = URGENCY_TONES[getReminderUrgency(earliestReminder, today)];

@@ -4,7 +4,7 @@ import { useSettingsStore } from '../../app/AppRuntime';
 import { useAppNavigation } from '../../navigation/routes';
 
 /** Shows Home with a toast. Every other screen is closed: its item may no longer exist. */
-export function useReturnHome(): (message: string) => void {
+export function useResetToHome(): (message: string) => void {
   const navigation = useAppNavigation();
   const settingsStore = useSettingsStore();
   const showToast = useShowToast();

@@ -10,8 +10,8 @@ import { ImportSheet } from '../../documents/ImportSheet';
 import { useAppNavigation } from '../../navigation/routes';
 import { useScanSession } from '../ScanSession';
 
-/** Says how much was read, or that nothing was. */
-export function ReadingSummary({ warningCount }: { warningCount: number }): ReactNode {
+/** Shows the number of extracted values, or a notice when there are none. */
+export function ExtractionSummary({ warningCount }: { warningCount: number }): ReactNode {
   const [extracted] = useScanSession().extraction.records;
   if (!extracted) return <UnreadableNotice />;
 

@@ -6,7 +6,7 @@ import { describeStatus, type StatusTexts } from './describeStatus';
 const REFRESH_INTERVAL_MS = 30_000;
 
 /** Renders again periodically, so that "just now" becomes "1 minute ago". */
-export function useStatusTexts(): StatusTexts {
+export function useBackupStatusTexts(): StatusTexts {
   const [, setRefreshCount] = useState(0);
   useEffect(() => {
     const timer = setInterval(() => setRefreshCount((count) => count + 1), REFRESH_INTERVAL_MS);
