@@ -7,8 +7,9 @@ import {
   useTheme,
 } from '@hearthfile/ui';
 import { HeaderBackContext } from '@react-navigation/elements';
+import { useFocusEffect } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode, useContext, useLayoutEffect } from 'react';
+import { type ReactNode, useCallback, useContext, useLayoutEffect } from 'react';
 
 import { useLockState } from '../app/AppRuntime';
 import { useAppNavigation } from '../navigation/routes';
@@ -30,6 +31,13 @@ export function Page({ name, actions, footer, children }: PageProps): ReactNode 
   const previousScreen = useContext(HeaderBackContext);
   const lockVault = useLockState((state) => state.lockVault);
   useLayoutEffect(() => navigation.setOptions({ title: name }), [name, navigation]);
+  // For a root screen, the previous screen is the whole tab navigator.
+  useFocusEffect(
+    useCallback(
+      () => navigation.getParent()?.getParent()?.setOptions({ title: name }),
+      [name, navigation],
+    ),
+  );
 
   const header = (
     <NavigationBar
