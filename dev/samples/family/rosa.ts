@@ -8,7 +8,7 @@ export const rosa: SampleProfile = {
   birthDate: '1948-05-22',
   records: [
     ...rosaMedicalRecords,
-    ['emergencyContact', { ...ELENA_CONTACT, relationship: 'Daughter', isDecisionMaker: 'yes' }],
+    ['emergencyContact', { ...ELENA_CONTACT, relationship: 'Daughter' }],
     [
       'emergencyProcedure',
       {
