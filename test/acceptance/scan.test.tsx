@@ -143,6 +143,23 @@ it('adds a scanned prescription to Medications', async () => {
   expect(await screen.findByText('Medication, prescription')).toBeVisible();
 });
 
+it('does not offer a prescription that predates the medication', async () => {
+  const values = {
+    medicationName: 'Apixaban',
+    status: 'current',
+    strength: '5 mg',
+    startDate: '2027-01-04',
+  };
+  await scanFile(getSamplePath('prescription-label.jpg'), {
+    name: 'Rosa Rivera',
+    record: { typeCode: 'medication', values },
+  });
+
+  await pressButtons('Review details', 'Save');
+
+  expect(await screen.findByText('Prescription saved')).toBeVisible();
+});
+
 it('refuses a PDF of 51 pages with the cause', async () => {
   await scanFile(await buildPdf({ pageCount: 51 }));
 

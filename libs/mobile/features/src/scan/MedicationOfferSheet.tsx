@@ -5,22 +5,19 @@ import {
   type Profile,
   type VaultRecord,
 } from '@hearthfile/domain';
-import { planMedicationFromPrescription } from '@hearthfile/scanning';
+import { type MedicationPlan, planMedications } from '@hearthfile/scanning';
 import { Button, Sheet } from '@hearthfile/ui';
 import type { RecordInput, Vault } from '@hearthfile/vault';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useVaultMutation, useVaultQuery } from '../app/vaultQueries';
 import { createEmptyRecord, toRecordInput } from '../records/recordInputs';
 
-async function planMedication(
+async function loadMedicationInput(
   vault: Vault,
-  { profileId, values }: VaultRecord,
+  profileId: string,
+  plan: MedicationPlan,
 ): Promise<RecordInput> {
-  const plan = planMedicationFromPrescription(
-    values,
-    await vault.records.listRecords(profileId, ['medication']),
-  );
   const stored =
     plan.existingRecord && (await vault.records.getRecordDetail(plan.existingRecord.id));
   const base = stored ? toRecordInput(stored) : createEmptyRecord(profileId, 'medication');
@@ -38,16 +35,31 @@ export function MedicationOfferSheet({
   prescriptions,
   onClose,
 }: MedicationOfferSheetProps): ReactNode {
-  const planMedications = (vault: Vault): Promise<RecordInput[]> =>
-    Promise.all(prescriptions.map((prescription) => planMedication(vault, prescription)));
-  const { data: medications } = useVaultQuery(['medicationPlans', prescriptions], planMedications);
+  async function listMedicationInputs(vault: Vault): Promise<RecordInput[]> {
+    const plans = planMedications(
+      prescriptions.map(({ values }) => values),
+      await vault.records.listRecords(profile.id, ['medication', 'prescription']),
+    );
+    return Promise.all(plans.map((plan) => loadMedicationInput(vault, profile.id, plan)));
+  }
+
+  const { data: medications, isLoading } = useVaultQuery(
+    ['medicationPlans', prescriptions],
+    listMedicationInputs,
+  );
   const { mutate: saveMedications, isPending } = useVaultMutation(
-    async (vault) => vault.records.saveRecords(await planMedications(vault)),
+    async (vault) => vault.records.saveRecords(await listMedicationInputs(vault)),
     onClose,
   );
 
+  const hasNothingToOffer = medications?.length === 0;
+  useEffect(() => {
+    if (hasNothingToOffer) onClose();
+  }, [hasNothingToOffer, onClose]);
+  if (isLoading || hasNothingToOffer) return null;
+
   const isUpdate = medications?.some((medication) => medication.id);
-  const drugNames = formatList(prescriptions.map(getRecordTitle));
+  const drugNames = formatList((medications ?? prescriptions).map(getRecordTitle));
   const possessiveName = getPossessiveName(profile);
   return (
     <Sheet
