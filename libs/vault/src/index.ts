@@ -13,6 +13,7 @@ export type { ReminderSchedule, ReminderSummary } from './repositories/reminderR
 export type { RecordInput } from './repositories/writeRecord';
 export type { SearchResult } from './search/buildSearchResult';
 export type { TextSegment } from './search/buildSegments';
+export { maskNotes } from './search/maskNotes';
 export { MAX_QUERY_LENGTH } from './search/parseQuery';
 export { DEFAULT_SEARCH_LIMIT, type SearchResults } from './search/searchRepository';
 export * from './snapshot';

@@ -5,6 +5,7 @@ import {
   listFilledFields,
   type VaultRecord,
 } from '@hearthfile/domain';
+import { maskNotes } from '@hearthfile/vault';
 
 import type { Detail } from './Printout';
 import type { FormatOptions } from './ProfileContent';
@@ -46,7 +47,10 @@ export function listRecordDetails(record: VaultRecord, options: FormatOptions): 
       text: formatDate(expiresOn),
     });
   }
-  if (notes) details.push({ key: 'notes', label: 'Notes', text: notes });
+  if (notes) {
+    const text = options.isRevealed ? notes : maskNotes(record);
+    details.push({ key: 'notes', label: 'Notes', text });
+  }
   return details;
 }
 

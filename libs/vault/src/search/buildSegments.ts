@@ -30,7 +30,7 @@ export function mergeSegments(segments: readonly TextSegment[]): TextSegment[] {
 }
 
 /** Overlapping ranges become one, with the mask of the first. */
-function mergeMaskedRanges(ranges: readonly MaskedRange[]): MaskedRange[] {
+export function mergeMaskedRanges(ranges: readonly MaskedRange[]): MaskedRange[] {
   const merged: MaskedRange[] = [];
   for (const range of [...ranges].sort((left, right) => left.start - right.start)) {
     const previous = merged.at(-1);

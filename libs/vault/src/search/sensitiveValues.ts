@@ -56,7 +56,7 @@ export function toCanonicalText(text: string): string {
     .replace(CONFUSABLE_PATTERN, (letter) => CONFUSABLE_DIGITS[letter] ?? letter);
 }
 
-function listSensitiveValues(record: RecordValues): SensitiveValue[] {
+export function listSensitiveValues(record: RecordValues): SensitiveValue[] {
   return listFilledFields(record).flatMap(({ field, value }) => {
     const text = String(value);
     const canonicalText = field.isSensitive ? toCanonicalText(text) : '';

@@ -211,3 +211,20 @@ it('prints every value of the selected records once, and no value of any other r
     { seed: 6, numRuns: 25 },
   );
 });
+
+describe('a sensitive value that the notes repeat', () => {
+  const notedPassport = { ...passport, notes: 'Renewal form:\nquote x000-54821 on page 2' };
+  const content = buildContent([notedPassport]);
+
+  it('is masked by default', () => {
+    expect(listExportLines(content, [notedPassport])).toContain(
+      'Notes | Renewal form:\nquote •••• 4821 on page 2',
+    );
+  });
+
+  it('is printed in full when isRevealed is true', () => {
+    expect(listExportLines(content, [notedPassport], { isRevealed: true })).toContain(
+      'Notes | Renewal form:\nquote x000-54821 on page 2',
+    );
+  });
+});
