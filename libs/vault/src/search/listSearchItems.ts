@@ -3,9 +3,11 @@ import {
   type DocumentMime,
   formatDate,
   formatFieldValue,
+  getRecordStatus,
   getRecordSubtitle,
   getRecordTitle,
   getRecordType,
+  getToday,
   HISTORY_EVENT_LABELS,
   type HistoryEvent,
   type HistoryEventKind,
@@ -67,6 +69,12 @@ function buildProfileItem({ id, kind, name, species, birthDate }: Profile): Sear
   };
 }
 
+/** A result has no badge, so the dose of a stopped medication would read as current. */
+function describeRecord(record: VaultRecord): string {
+  const status = getRecordStatus(record, getToday());
+  return status?.isInactive ? status.label : getRecordSubtitle(record);
+}
+
 function buildRecordItem(record: VaultRecord): SearchItem {
   const { id, profileId, typeCode, expiresOn, notes } = record;
   const { label, pluralLabel, category, keywords = [], expiry } = getRecordType(typeCode);
@@ -80,7 +88,7 @@ function buildRecordItem(record: VaultRecord): SearchItem {
     target: { kind: 'record', id, profileId, typeCode },
     recordId: id,
     title,
-    summary: joinDetails([title !== label && label, getRecordSubtitle(record)]),
+    summary: joinDetails([title !== label && label, describeRecord(record)]),
     keywords: [label, pluralLabel, CATEGORIES[category].label, ...keywords],
     passages: [
       ...fieldPassages,

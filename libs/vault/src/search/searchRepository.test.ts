@@ -260,3 +260,16 @@ describe('ranking', () => {
     expect(results.isTruncated).toBe(isTruncated);
   });
 });
+
+it.each([
+  [{ status: 'stopped' }, 'Medication · Stopped'],
+  [{ status: 'paused' }, 'Medication · Paused'],
+  [{ status: 'current', endDate: '2020-03-01' }, 'Medication · Ended'],
+])('shows the status instead of the dose of a medication with %j', async (values, expected) => {
+  await saveRecord({
+    typeCode: 'medication',
+    values: { medicationName: 'Warfarin', strength: '5 mg', schedule: 'Bedtime', ...values },
+  });
+
+  expect(await searchVault('warfarin')).toMatchObject([{ snippet: expected }]);
+});

@@ -20,3 +20,14 @@ it('does not color the expiry of a record whose reminder is dismissed', () => {
     shortLabel: null,
   });
 });
+
+it('shows "Not allowed" on a pickup ban whose date is due', () => {
+  const record = {
+    typeCode: 'pickupAuthorization',
+    values: { permission: 'notAllowed' },
+    expiresOn: '2027-01-29',
+    reminderDays: 30,
+  };
+
+  expect(getRecordBadge(record, '2027-01-09').shortLabel).toBe('Not allowed');
+});

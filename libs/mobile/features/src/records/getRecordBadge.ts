@@ -20,7 +20,7 @@ interface RecordBadge {
 
 const SHORT_URGENCY_LABELS = { overdue: 'Overdue', dueNow: 'Due', upcoming: null };
 
-/** A stopped record has no due date; otherwise a due date takes precedence over the status. */
+/** A due date takes precedence over the status, unless that is inactive or has the danger tone. */
 export function getRecordBadge(
   record: VaultRecord,
   today: IsoDate,
@@ -33,7 +33,7 @@ export function getRecordBadge(
     label: status.label,
     shortLabel: status.label,
   };
-  if (!expiresOn || status?.isInactive) return statusBadge;
+  if (!expiresOn || status?.isInactive || status?.tone === 'danger') return statusBadge;
 
   // The expiry of a dismissed reminder gets the neutral tone of `upcoming`.
   const urgency =
