@@ -1,3 +1,6 @@
+import { rmSync } from 'node:fs';
+
+import { DeviceError } from '@hearthfile/device';
 import {
   addRecord,
   advanceDays,
@@ -5,6 +8,7 @@ import {
   createBackupPhone,
   createFamilyPhone,
   createPoint,
+  getDrivePath,
   launchApp,
   listDriveFiles,
   restoreOnNewPhone,
@@ -134,5 +138,31 @@ describe('invariant 13: an empty listing proves nothing', () => {
     const newPhone = await restoreOnNewPhone(oldPhone, pointId);
 
     expect(newPhone.getStatus().restoreOffer).toBeNull();
+  });
+});
+
+describe('invariant 2: a point that the drive no longer has is not a backup', () => {
+  /** As after a switch to another account, whose drive is full. */
+  async function createPhoneWithEmptiedDrive() {
+    const phone = await createFamilyPhone();
+    await createPoint(phone);
+    listDriveFiles(phone).forEach((name) => rmSync(getDrivePath(phone, name)));
+    jest
+      .spyOn(phone.services.cloudDrive, 'put')
+      .mockRejectedValue(new DeviceError('driveFull', 'quota exceeded'));
+    await phone.backup.resumeBackup();
+    return phone;
+  }
+
+  it('reports no lastBackupAt', async () => {
+    const phone = await createPhoneWithEmptiedDrive();
+
+    expect(phone.getStatus().lastBackupAt).toBeNull();
+  });
+
+  it('does not offer to remove the backups of another phone', async () => {
+    const phone = await createPhoneWithEmptiedDrive();
+
+    expect(phone.getStatus().canRemoveOtherBackups).toBe(false);
   });
 });

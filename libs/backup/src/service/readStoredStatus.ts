@@ -42,8 +42,14 @@ export async function readStoredStatus(
   const state = await context.vault.backupState.getState();
   const localPoints = await context.vault.backupPoints.listPoints();
   const [newestPoint] = localPoints;
-  const newestUploadedPoint = localPoints.find((point) => point.isUploaded);
   const restorePoints = pointIndex.listPoints(state, localPoints);
+  // An uploaded point is no longer listed after the drive was emptied or the account was switched.
+  const listedSequences = restorePoints
+    .filter((point) => point.isFromThisPhone)
+    .map((point) => point.sequence);
+  const newestUploadedPoint = localPoints.find(
+    (point) => point.isUploaded && listedSequences.includes(point.sequence),
+  );
 
   return {
     storedPhase: await getStoredPhase(context, newestPoint),
