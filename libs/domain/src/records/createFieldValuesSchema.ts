@@ -4,13 +4,17 @@ import type { FieldDefinition, RecordType } from '../catalog';
 import { isValidIsoDate } from '../dates/calendar';
 import { formatDate } from '../dates/formatting';
 import type { FieldValue, FieldValues } from '../entities/record';
-import { toMidSentenceCase } from '../text/phrases';
+import { formatInteger, toMidSentenceCase } from '../text/phrases';
 import { isAmbiguousNumber, parseNumberInput } from './parseNumberInput';
 
 /** The form's text by field key. An empty field is ''. */
 export type FieldInputs = Record<string, string>;
 
 type ParseResult = { value: FieldValue } | { message: string };
+
+/** Of a field or of the notes. A pasted megabyte would make each search that finds it take seconds. */
+export const MAX_TEXT_LENGTH = 10_000;
+export const TEXT_LENGTH_MESSAGE = `Use ${formatInteger(MAX_TEXT_LENGTH)} characters or fewer`;
 
 const DATE_RANGES = [
   { startKey: 'startDate', endKey: 'endDate' },
@@ -38,6 +42,7 @@ function parseNumberField(text: string): ParseResult {
 }
 
 function parseField(field: FieldDefinition, text: string): ParseResult {
+  if (text.length > MAX_TEXT_LENGTH) return { message: TEXT_LENGTH_MESSAGE };
   if (field.type === 'number') return parseNumberField(text);
   if (field.type === 'date' && !isValidIsoDate(text)) return { message: 'Choose a valid date' };
   if (field.options && !field.options.some(({ code }) => code === text)) {

@@ -39,6 +39,8 @@ const UPSERT_SQL_BY_TABLE = mapValues(COLUMNS_BY_TABLE, (columns, tableName) => 
 
 function encodeValue(column: string, value: unknown): SqlValue {
   if (JSON_COLUMNS.includes(column)) return JSON.stringify(value);
+  // SQLite leaves a NUL inside text undefined, and a reader may stop at it.
+  if (typeof value === 'string') return value.replaceAll('\0', ' ');
   return BOOLEAN_COLUMNS.includes(column) ? Number(value) : (value as SqlValue);
 }
 

@@ -189,3 +189,12 @@ describe('transfer to another profile', () => {
     expect(Buffer.from(await vault.documents.readOriginal(document)).toString()).toBe('card');
   });
 });
+
+it('keeps the notes that follow a NUL character', async () => {
+  const { vault, profileId } = await createTestVault();
+  const { id } = await vault.records.saveRecord(buildRecord(profileId, { notes: 'No\0nuts' }));
+
+  const { record } = await vault.records.getRecordDetail(id);
+
+  expect(record.notes).toBe('No nuts');
+});

@@ -3,6 +3,8 @@ import {
   createFieldValuesSchema,
   type FieldInputs,
   getRecordType,
+  MAX_TEXT_LENGTH,
+  TEXT_LENGTH_MESSAGE,
   toFieldInputs,
 } from '@hearthfile/domain';
 import type { RecordInput } from '@hearthfile/vault';
@@ -42,7 +44,7 @@ export function createRecordFormSchema(
       reminderDays: z.number(),
       onTimeline: z.boolean(),
       timelineDate: z.string(),
-      notes: z.string().trim(),
+      notes: z.string().trim().max(MAX_TEXT_LENGTH, TEXT_LENGTH_MESSAGE),
       attachments: z.custom<readonly Attachment[]>(),
     })
     .refine(({ onTimeline, timelineDate }) => !onTimeline || timelineDate !== '', {
