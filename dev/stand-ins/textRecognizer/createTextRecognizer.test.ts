@@ -18,6 +18,12 @@ it.each([12, 90, 180])('reads a card that is rotated by %i degrees', async (angl
   ).toContain('00731942');
 });
 
+it('reads light text on a dark background', async () => {
+  expect(await recognizeWords(sharp(getSamplePath('membership-card.jpg')).negate())).toContain(
+    '00731942',
+  );
+});
+
 it('reads the fillers of a machine-readable zone', async () => {
   expect(await recognizeWords(sharp(getSamplePath('passport.jpg')))).toContain(
     'P<UTORIVERA<<MAYA<<<<<<<<<<<<<<<<<<<<<<<<<<<',

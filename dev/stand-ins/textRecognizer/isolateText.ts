@@ -5,6 +5,8 @@ const { ceil, floor, max, min } = Math;
 
 const SAMPLES_PER_CHARACTER = 4;
 const PAPER_WINDOW_SAMPLE_COUNT = 15;
+/** Keeps the noise of a dark background from being amplified into marks. */
+const MIN_PAPER_LEVEL = 90;
 /** Light text is looked for only on paper darker than this. */
 const MAX_DARK_PAPER_LEVEL = 165;
 
@@ -70,7 +72,10 @@ export async function isolateDarkText(
     const pixels = new Uint8Array(image.pixels);
     for (let index = 0; index < pixels.length; index++) {
       const paperLevel = paperLevels[index] ?? WHITE;
-      const contrast = max(paperLevel - (inkLevels[index] ?? 0), paperLevel * minContrast, 1);
+      const contrast = max(
+        paperLevel - (inkLevels[index] ?? 0),
+        max(paperLevel, MIN_PAPER_LEVEL) * minContrast,
+      );
       const level = 1 - (paperLevel - (pixels[index] ?? 0)) / contrast;
       pixels[index] = level >= whiteLevel ? WHITE : (WHITE * max(0, level)) / whiteLevel;
     }

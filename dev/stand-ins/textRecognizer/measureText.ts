@@ -2,7 +2,7 @@ import { maxBy, median, minBy, range, sumBy } from 'es-toolkit';
 
 import { type Component, findComponents } from './findComponents';
 import { type GrayImage, toGrayImage, toPipeline } from './GrayImage';
-import { estimatePaperLevels, isolateDarkText } from './isolateText';
+import { estimatePaperLevels, isolateDarkText, isolateLightText } from './isolateText';
 
 const ANALYSIS_EDGE_PX = 1400;
 const MIN_CHARACTER_SIZE_PX = 7;
@@ -62,10 +62,10 @@ export async function measureText(image: GrayImage): Promise<TextMetrics | null>
     toPipeline(image).resize(ANALYSIS_EDGE_PX, ANALYSIS_EDGE_PX, { fit: 'inside' }),
   );
   const paperLevels = await estimatePaperLevels(sample, TYPICAL_CHARACTER_SIZE_PX);
-  const normalizedSamples = await isolateDarkText(sample, paperLevels, TYPICAL_CHARACTER_SIZE_PX, [
+  const darkTextImages = await isolateDarkText(sample, paperLevels, TYPICAL_CHARACTER_SIZE_PX, [
     { minContrast: 0.5, whiteLevel: 0.7 },
   ]);
-  const components = normalizedSamples
+  const components = [...darkTextImages, isolateLightText(sample, paperLevels)]
     .flatMap(findComponents)
     .filter(isCharacterSized)
     .slice(0, MAX_CHARACTER_COUNT);
