@@ -5,7 +5,7 @@ import { mapValues } from 'es-toolkit';
 import type { RemoteServices } from '../server/createSimulator';
 import { encodeMessage, RPC_PATH, type RpcResponse } from './protocol';
 
-/** Runs in the browser. Resolves services whose methods call their namesakes on the dev server. */
+/** Runs in the browser. Resolves RPC proxies of the services on the dev server. */
 export async function connectToPhone(phoneName: string): Promise<RemoteServices> {
   const webSocket = new WebSocket(`ws://${location.host}${RPC_PATH}`);
   const responseHandlers = new Map<number, (response: RpcResponse) => void>();

@@ -72,7 +72,7 @@ export async function seedSampleFamily(
 ): Promise<void> {
   const vault = await openVault(services);
   for (const profile of SAMPLE_FAMILY) await seedProfile(vault, profile);
-  // This family has answered the one-time suggestion to keep a recovery code.
+  // `promptedKeyIds` suppresses the one-time recovery code suggestion on Home.
   const { keyId } = await services.keyStore.create();
   await vault.backupState.updateState(() => ({ keyId, savedKeyIds: [], promptedKeyIds: [keyId] }));
   await vault.close();

@@ -7,21 +7,18 @@ import { type CloudDrive, DeviceError, type DriveEntry } from '@hearthfile/devic
 
 import { resolveWithin } from './resolveWithin';
 
-export const CLOUD_MODES = [
-  'normal',
+export type CloudMode =
+  | 'normal'
   /** Every call rejects with `timeout` after TIMEOUT_MS. */
-  'slow',
+  | 'slow'
   /** Every call rejects with `unavailable`. */
-  'signedOut',
+  | 'signedOut'
   /** Every call rejects with `refused`. */
-  'refuse',
+  | 'refuse'
   /** `put` rejects with `driveFull`. */
-  'full',
+  | 'full'
   /** `put` resolves, but the file stays in this instance until its next call in `normal` mode. */
-  'uploadPending',
-] as const;
-
-export type CloudMode = (typeof CLOUD_MODES)[number];
+  | 'uploadPending';
 
 const TIMEOUT_MS = 30_000;
 /** A file is written under this suffix and then renamed, so no instance reads a partial file. */

@@ -5,7 +5,7 @@ import Database from 'libsql';
 
 import { resolveWithin } from './resolveWithin';
 
-/** These statements name a file of their own, which `resolveWithin` would not see. */
+/** These statements open a file whose path `resolveWithin` does not check. */
 const OTHER_FILE_SQL_PATTERN = /\bATTACH\b|\bVACUUM\b.*\bINTO\b/is;
 
 /** A real SQLite file with FTS5. libsql encrypts it with its own cipher instead of SQLCipher. */

@@ -15,6 +15,7 @@ import {
   readVaultContents,
 } from '../backup';
 import { createTestPhone } from '../createTestPhone';
+import { createFakeKeyStore } from '../fakes/keyStore';
 import { enterText, pressButton, pressButtons, pressControl, selectTab } from './support/actions';
 import { launchApp, openApp, setAppState } from './support/app';
 
@@ -22,7 +23,7 @@ const PAUSED_MESSAGE = 'Backups paused: sign in and turn on the cloud drive';
 const MISSING_KEY_MESSAGE =
   "Your backup key isn't available on this device yet; make sure keychain sync is on";
 const UNSAVED_KEY_MESSAGE = /^A new phone could not open these backups/;
-const POINT_ROW = '1 profile · 1 document';
+const POINT_ROW_NAME = '1 profile · 1 document';
 const GOOGLE_ACCOUNT = { cloudProvider: 'googleDrive', hasDriveConsent: true };
 
 async function createBackedUpPhone(options) {
@@ -35,13 +36,15 @@ async function openSettings(phone) {
   await selectTab('Settings');
 }
 
-async function startRestoreOnNewPhone(oldPhone, options) {
-  const newPhone = await launchApp(createTestPhone({ sameAccountAs: oldPhone, ...options }));
-  await pressButtons('Unlock', 'Restore your vault', POINT_ROW, 'Restore everything');
+async function startRestoreOnNewPhone(oldPhone, serviceOverrides = {}) {
+  const newPhone = createTestPhone({ sameAccountAs: oldPhone });
+  Object.assign(newPhone.services, serviceOverrides);
+  await launchApp(newPhone);
+  await pressButtons('Unlock', 'Restore your vault', POINT_ROW_NAME, 'Restore everything');
   return newPhone;
 }
 
-async function leaveAndReturn() {
+async function backgroundAndResumeApp() {
   await setAppState('background');
   await setAppState('active');
 }
@@ -59,18 +62,18 @@ it('acceptance check 10: backups pause when signed out, and write a point after 
   await pressButton('Save');
   await selectTab('Settings');
   await screen.findByText('Backing up soon');
-  await leaveAndReturn();
+  await backgroundAndResumeApp();
   expect(await screen.findByText(PAUSED_MESSAGE)).toBeOnTheScreen();
 
   phone.controls.cloudMode = 'normal';
-  await leaveAndReturn();
+  await backgroundAndResumeApp();
   await screen.findByText(/^Backed up/);
   await pressButton('Restore points');
-  expect(await screen.findAllByText(POINT_ROW)).toHaveLength(2);
+  expect(await screen.findAllByText(POINT_ROW_NAME)).toHaveLength(2);
 });
 
 describe('acceptance check 11: a new phone restores the offered point', () => {
-  it('brings back all profiles, and each document byte for byte', async () => {
+  it('restores all profiles, and each document byte for byte', async () => {
     const oldPhone = await createBackedUpPhone();
 
     const newPhone = await startRestoreOnNewPhone(oldPhone);
@@ -111,10 +114,10 @@ it('backs up a change when the app goes to the background', async () => {
   await pressButton('Hidden sections');
   await pressControl('switch', /School/);
 
-  await leaveAndReturn();
+  await backgroundAndResumeApp();
 
   await pressButtons('Back to Settings', 'Restore points');
-  await waitFor(() => expect(screen.getAllByText(POINT_ROW)).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByText(POINT_ROW_NAME)).toHaveLength(2));
 });
 
 it('shows a backup that is only a local copy as waiting', async () => {
@@ -139,18 +142,25 @@ it('names a damaged local document in Settings', async () => {
   expect(await screen.findByText(/can’t read Passport \(Maya Rivera\)/)).toBeOnTheScreen();
 });
 
-it('goes back to a restore point, and lists the replaced state', async () => {
-  const phone = await createBackedUpPhone();
-  await phone.vault.deletions.deleteRecord(phone.recordId);
-  await createPoint(phone);
-  await openSettings(phone);
+describe('after an earlier point is restored', () => {
+  beforeEach(async () => {
+    const phone = await createBackedUpPhone();
+    await phone.vault.deletions.deleteRecord(phone.recordId);
+    await createPoint(phone);
+    await openSettings(phone);
+    await pressButtons('Restore points', POINT_ROW_NAME, 'Restore everything');
+  });
 
-  await pressButtons('Restore points', POINT_ROW, 'Restore everything');
+  it('shows the records of that point', async () => {
+    expect(await screen.findByText('1 record')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('1 record')).toBeOnTheScreen();
-  await selectTab('Settings');
-  await pressButton('Restore points');
-  expect(await screen.findByText(/0 documents\sSaved before a restore/)).toBeOnTheScreen();
+  it('lists the replaced state as a restore point', async () => {
+    await selectTab('Settings');
+    await pressButton('Restore points');
+
+    expect(await screen.findByText(/0 documents\sSaved before a restore/)).toBeOnTheScreen();
+  });
 });
 
 it('asks before a restore that could not be undone', async () => {
@@ -159,19 +169,19 @@ it('asks before a restore that could not be undone', async () => {
   phone.controls.cloudMode = 'full';
   await openSettings(phone);
 
-  await pressButtons('Restore points', POINT_ROW, 'Restore everything', 'Restore anyway');
+  await pressButtons('Restore points', POINT_ROW_NAME, 'Restore everything', 'Restore anyway');
 
   expect(await screen.findByText('1 record')).toBeOnTheScreen();
 });
 
-it('brings back a deleted record and keeps a newer one', async () => {
+it('recovers a deleted record and keeps a newer one', async () => {
   const phone = await createBackedUpPhone();
   await phone.vault.deletions.deleteRecord(phone.recordId);
   await addRecord(phone);
   await createPoint(phone);
   await openSettings(phone);
 
-  await pressButtons('Restore points', POINT_ROW, 'Bring back only deleted items');
+  await pressButtons('Restore points', POINT_ROW_NAME, 'Bring back only deleted items');
   await pressControl('checkbox', 'Passport');
   await pressButton('Bring back 1 item');
 
@@ -200,9 +210,17 @@ it('names a damaged document, and restores everything else on request', async ()
   expect(await screen.findByText('1 record')).toBeOnTheScreen();
 });
 
-it('accepts the recovery code when the key has not synced', async () => {
+it('shows the missing-key message when the KeyStore lacks the backup key', async () => {
   const oldPhone = await createBackedUpPhone();
-  await startRestoreOnNewPhone(oldPhone, { isKeySynced: false });
+
+  await startRestoreOnNewPhone(oldPhone, { keyStore: createFakeKeyStore() });
+
+  expect(await screen.findByText(MISSING_KEY_MESSAGE)).toBeOnTheScreen();
+});
+
+it('accepts the recovery code when the KeyStore lacks the backup key', async () => {
+  const oldPhone = await createBackedUpPhone();
+  await startRestoreOnNewPhone(oldPhone, { keyStore: createFakeKeyStore() });
   await screen.findByText(MISSING_KEY_MESSAGE);
 
   await pressButton('Enter recovery code');
@@ -234,7 +252,7 @@ it('keeps the recovery code hidden when authentication fails', async () => {
   expect(screen.queryByTestId('recoveryCode')).toBeNull();
 });
 
-it('carries the key to a new phone through Google Drive and the password manager', async () => {
+it('transfers the key to a new phone through Google Drive and the password manager', async () => {
   const oldPhone = await openApp(await createBackedUpPhone(GOOGLE_ACCOUNT));
   await screen.findByText('Backup key saved');
   screen.unmount();
@@ -244,7 +262,7 @@ it('carries the key to a new phone through Google Drive and the password manager
     'Unlock',
     'Connect Google Drive',
     'Restore your vault',
-    POINT_ROW,
+    POINT_ROW_NAME,
     'Restore everything',
     'Get key from password manager',
   );
@@ -273,7 +291,7 @@ it('offers a restore on Home when the backups appear after the first run', async
   expect(await screen.findByRole('button', { name: 'Restore your vault' })).toBeOnTheScreen();
 });
 
-it('sets an unreadable vault aside and restores its backup', async () => {
+it('archives an unreadable vault and restores its backup', async () => {
   const phone = await createBackedUpPhone();
   await phone.vault.close();
   rmSync(join(phone.rootDirectory, 'device-key.json'));
@@ -284,7 +302,7 @@ it('sets an unreadable vault aside and restores its backup', async () => {
     'Restore from a backup',
     'Set it aside and continue',
     'Restore your vault',
-    POINT_ROW,
+    POINT_ROW_NAME,
     'Restore everything',
   );
 

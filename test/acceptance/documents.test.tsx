@@ -7,14 +7,14 @@ import { openAppWithVault } from './support/app';
 
 const PASSPORT_PHOTO = buildDocument('passport pixels');
 
-async function fillVault(vault) {
+async function seedVault(vault) {
   const { id } = await vault.profiles.saveProfile(buildProfile());
   await vault.profiles.saveProfile(buildProfile({ name: 'Daniel Rivera' }));
   await vault.records.saveRecord(buildRecord(id, { attachments: [PASSPORT_PHOTO] }));
 }
 
 it('filters the Document vault by profile', async () => {
-  await openAppWithVault(fillVault);
+  await openAppWithVault(seedVault);
   await pressButton('Document vault');
 
   await pressControl('radio', 'Daniel');
@@ -22,8 +22,8 @@ it('filters the Document vault by profile', async () => {
   expect(await screen.findByText('No documents yet')).toBeVisible();
 });
 
-it('shares the original under a name that says what it is', async () => {
-  const phone = await openAppWithVault(fillVault);
+it('shares the original under the name of its profile and record type', async () => {
+  const phone = await openAppWithVault(seedVault);
 
   await pressButtons('Document vault', 'Passport', 'Share original');
 
@@ -33,7 +33,7 @@ it('shares the original under a name that says what it is', async () => {
 });
 
 it('attaches a photo from the record', async () => {
-  const phone = await openAppWithVault(fillVault);
+  const phone = await openAppWithVault(seedVault);
   phone.filePicker.enqueueFiles(getSamplePath('blank-photo.jpg'));
 
   await pressButtons('Maya Rivera', 'IDs', 'Passport', 'Add a document', 'Take a photo');
@@ -42,7 +42,7 @@ it('attaches a photo from the record', async () => {
 });
 
 it('removes an attachment in the editor', async () => {
-  await openAppWithVault(fillVault);
+  await openAppWithVault(seedVault);
   await pressButtons('Maya Rivera', 'IDs', 'Passport', 'Edit');
   await screen.findByLabelText('Surname');
 
@@ -59,7 +59,7 @@ it('removes an attachment in the editor', async () => {
 });
 
 it('deletes a document from the viewer', async () => {
-  await openAppWithVault(fillVault);
+  await openAppWithVault(seedVault);
 
   await pressButtons('Document vault', 'Passport', 'Delete document', 'Delete document');
 

@@ -5,14 +5,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildEvent, buildProfile, buildRecord } from '../builders';
 import { buildPdfAttachment } from '../pdf/buildAttachments';
-import { pressButton, pressButtons, pressControl, selectTab } from './support/actions';
+import { hideSection, pressButton, pressButtons, pressControl, selectTab } from './support/actions';
 import { openAppWithVault, setAppState } from './support/app';
 import { getPrintedText } from './support/getPrintedText';
 
-async function fillVault(vault) {
+async function seedVault(vault) {
   const { id } = await vault.profiles.saveProfile(buildProfile({ name: 'Sample Child' }));
   await vault.profiles.saveProfile(buildProfile({ name: 'New Baby' }));
-  const lockedPdf = { ...(await buildPdfAttachment('Scan.pdf', [0])), pageCount: null };
+  const passwordProtectedPdf = { ...(await buildPdfAttachment('Scan.pdf', [0])), pageCount: null };
   const records = [
     { typeCode: 'allergy', values: { allergen: 'Peanuts' } },
     { typeCode: 'medication', values: { medicationName: 'Cetirizine', status: 'current' } },
@@ -27,7 +27,7 @@ async function fillVault(vault) {
     {
       typeCode: 'passport',
       values: { surname: 'Child', passportNumber: 'X00054821' },
-      attachments: [lockedPdf],
+      attachments: [passwordProtectedPdf],
     },
   ];
   await vault.records.saveRecords(records.map((record) => buildRecord(id, record)));
@@ -35,7 +35,7 @@ async function fillVault(vault) {
 }
 
 async function openExport() {
-  const phone = await openAppWithVault(fillVault);
+  const phone = await openAppWithVault(seedVault);
   await pressButtons('Sample Child', 'Share');
   return phone;
 }
@@ -119,10 +119,8 @@ it('prints full ID numbers when their switch is on', async () => {
 });
 
 it('names a hidden section that the export includes', async () => {
-  await openAppWithVault(fillVault);
-  await selectTab('Settings');
-  await pressButton('Hidden sections');
-  await pressControl('switch', /School/);
+  await openAppWithVault(seedVault);
+  await hideSection(/School/);
 
   await selectTab('Home');
   await pressButtons('Sample Child', 'Share');
@@ -208,7 +206,7 @@ describe('after a failure', () => {
 });
 
 it('shares a single record from its detail screen', async () => {
-  const phone = await openAppWithVault(fillVault);
+  const phone = await openAppWithVault(seedVault);
 
   await pressButtons('Sample Child', 'IDs', /Passport/, 'Share record');
   await openPreview('Share PDF');
@@ -219,7 +217,7 @@ it('shares a single record from its detail screen', async () => {
 });
 
 it('exports the timeline with its current filter', async () => {
-  const phone = await openAppWithVault(fillVault);
+  const phone = await openAppWithVault(seedVault);
   await pressButtons('Sample Child', 'Timeline');
 
   await pressControl('radio', 'Falls');
@@ -243,7 +241,7 @@ it('converts no footers after Cancel', async () => {
 });
 
 it('offers to add a record when a profile has nothing to share', async () => {
-  await openAppWithVault(fillVault);
+  await openAppWithVault(seedVault);
 
   await pressButtons('New Baby', 'Share');
 

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildProfile, buildRecord } from '../builders';
-import { enterText, pressButton, pressButtons, pressControl, selectTab } from './support/actions';
+import {
+  enterText,
+  hideSection,
+  pressButton,
+  pressButtons,
+  pressControl,
+  selectTab,
+} from './support/actions';
 import { openAppWithVault } from './support/app';
 import { getPrintedText } from './support/getPrintedText';
 
@@ -12,7 +19,7 @@ const PET_RECORDS = [
   { typeCode: 'microchip', values: { registry: 'PetFind', chipNumber: '985000000001234' } },
 ];
 
-async function fillVault(vault) {
+async function seedVault(vault) {
   const { id } = await vault.profiles.saveProfile(
     buildProfile({ kind: 'pet', name: 'Biscuit', species: 'Dog' }),
   );
@@ -20,7 +27,7 @@ async function fillVault(vault) {
 }
 
 async function openShortcut(label) {
-  const phone = await openAppWithVault(fillVault);
+  const phone = await openAppWithVault(seedVault);
   await pressButtons('Biscuit', label);
   return phone;
 }
@@ -75,10 +82,8 @@ describe('the guide builder', () => {
   });
 
   it('prints medications when the Medical category is hidden', async () => {
-    const phone = await openAppWithVault(fillVault);
-    await selectTab('Settings');
-    await pressButton('Hidden sections');
-    await pressControl('switch', /Medical/);
+    const phone = await openAppWithVault(seedVault);
+    await hideSection(/Medical/);
 
     await selectTab('Home');
     await pressButtons('Biscuit', 'Print guide', 'Preview guide', 'Print');

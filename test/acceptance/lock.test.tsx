@@ -25,7 +25,7 @@ async function setImmediateAutoLock() {
   await selectTab('Home');
 }
 
-async function leaveApp(elapsedSeconds) {
+async function resumeAppAfter(elapsedSeconds) {
   await setAppState('background');
   const { now } = Date;
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => now() + elapsedSeconds * 1000);
@@ -69,7 +69,7 @@ it('does not open the database before the first unlock', async () => {
 it('stays unlocked after 30 s in the background', async () => {
   await openApp();
 
-  await leaveApp(30);
+  await resumeAppAfter(30);
 
   expect(screen.queryByText(LOCKED_TEXT)).toBeNull();
 });
@@ -79,7 +79,7 @@ it.each([61, -3600])(
   async (elapsedSeconds) => {
     await openApp();
 
-    await leaveApp(elapsedSeconds);
+    await resumeAppAfter(elapsedSeconds);
 
     expect(screen.getByText(LOCKED_TEXT)).toBeVisible();
   },
@@ -91,7 +91,7 @@ it('keeps a half-filled form across a lock', async () => {
   await pressButton('Add first profile');
   await enterText('Name', 'Sam');
 
-  await leaveApp(0);
+  await resumeAppAfter(0);
   await pressButton('Unlock');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Sam');
@@ -116,7 +116,7 @@ it('hides an open sheet when it locks', async () => {
   await pressButton('Auto-lock');
   await screen.findByText('After 5 minutes');
 
-  await leaveApp(61);
+  await resumeAppAfter(61);
 
   expect(screen.queryByText('After 5 minutes')).toBeNull();
 });

@@ -82,7 +82,7 @@ it('deletes a profile after confirmation', async () => {
   expect(await screen.findByText('No profiles yet')).toBeVisible();
 });
 
-it('brings a deleted profile back with Undo', async () => {
+it('restores a deleted profile with Undo', async () => {
   await openAppWithVault(addMaya);
   await pressButtons('Maya Rivera', 'More', 'Delete profile', 'Delete profile');
   await screen.findByText('No profiles yet');

@@ -12,21 +12,21 @@ const POLICY = {
   expiresOn: '2099-06-01',
 };
 
-async function fillVault(vault) {
+async function seedVault(vault) {
   const { id } = await vault.profiles.saveProfile(buildProfile({ name: 'Elena Rivera' }));
   await vault.profiles.saveProfile(buildProfile({ name: 'Daniel Rivera' }));
   await vault.records.saveRecord(buildRecord(id, POLICY));
 }
 
 async function openPolicy() {
-  const phone = await openAppWithVault(fillVault);
+  const phone = await openAppWithVault(seedVault);
   await pressButtons('Elena Rivera', 'Insurance', /Harbor Mutual/);
   await screen.findByText('Change history');
   return phone;
 }
 
-async function startRecord(typeLabel) {
-  await openAppWithVault(fillVault);
+async function openNewRecordForm(typeLabel) {
+  await openAppWithVault(seedVault);
   await pressButtons('Elena Rivera', 'Add record');
   await enterText('Search record types', typeLabel);
   await pressButton(typeLabel);
@@ -68,7 +68,7 @@ it('calls a phone number', async () => {
 });
 
 it('blocks a save until the required field is filled', async () => {
-  await startRecord('Allergy');
+  await openNewRecordForm('Allergy');
 
   await pressButton('Save');
 
@@ -76,7 +76,7 @@ it('blocks a save until the required field is filled', async () => {
 });
 
 it('stores a weight typed with a decimal comma', async () => {
-  await startRecord('Height and weight');
+  await openNewRecordForm('Height and weight');
 
   await chooseDate('Date measured', '2027-01-02');
   await enterText('Weight', ' 93,5 ');
@@ -85,7 +85,7 @@ it('stores a weight typed with a decimal comma', async () => {
   expect(await screen.findByText(/93\.5/)).toBeVisible();
 });
 
-it('keeps the form and says why when the disk is full', async () => {
+it('keeps the form and shows the cause when the disk is full', async () => {
   const phone = await openPolicy();
   await pressButton('Edit');
   await enterText('Insurer', 'Northgate');
@@ -136,7 +136,7 @@ it('moves a record to another profile', async () => {
   expect(await screen.findByText('Nothing here yet')).toBeVisible();
 });
 
-it('brings a deleted record back with Undo', async () => {
+it('restores a deleted record with Undo', async () => {
   await openPolicy();
   await pressButtons('Delete', 'Delete record');
   await screen.findByText('Nothing here yet');

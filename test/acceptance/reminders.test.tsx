@@ -1,22 +1,17 @@
-import { toIsoDate } from '@hearthfile/domain';
+import { addDaysToToday } from '@hearthfile/dev/samples/family/SampleProfile';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { addDays } from 'date-fns';
 
 import { buildProfile, buildRecord } from '../builders';
 import { createTestPhone } from '../createTestPhone';
 import { chooseDate, enterText, pressButton, pressButtons, selectTab } from './support/actions';
 import { launchApp, openAppWithVault, setAppState } from './support/app';
 
-function getDateFromToday(dayCount) {
-  return toIsoDate(addDays(new Date(), dayCount));
-}
-
 async function openAppWithPassport(remainingDays, notificationPermission = 'granted') {
   let record;
   const phone = await openAppWithVault(async (vault) => {
     const { id } = await vault.profiles.saveProfile(buildProfile());
     record = await vault.records.saveRecord(
-      buildRecord(id, { expiresOn: getDateFromToday(remainingDays) }),
+      buildRecord(id, { expiresOn: addDaysToToday(remainingDays) }),
     );
   }, createTestPhone({ notificationPermission }));
   return { phone, scheduler: phone.notificationScheduler, recordId: record.id };
@@ -31,7 +26,7 @@ async function addPassport(remainingDays, notificationPermission = 'granted') {
   await enterText('Search record types', 'passport');
   await pressButton('Passport');
   await enterText('Surname', 'Rivera');
-  await chooseDate('Expires', getDateFromToday(remainingDays));
+  await chooseDate('Expires', addDaysToToday(remainingDays));
   await pressButton('Save');
   await screen.findByRole('tab', { name: 'Home' });
   return phone.notificationScheduler;
@@ -125,7 +120,7 @@ describe('a tapped notification', () => {
 describe('an overdue passport', () => {
   beforeEach(() => openAppWithPassport(-6));
 
-  async function dismissInList() {
+  async function dismissReminderInList() {
     await selectTab('Reminders');
     await pressButtons('Edit', 'Dismiss Passport');
     await screen.findByText('Nothing coming up');
@@ -151,7 +146,7 @@ describe('an overdue passport', () => {
   });
 
   it('returns when its dismissal is undone', async () => {
-    await dismissInList();
+    await dismissReminderInList();
 
     await pressButton('Undo');
 
@@ -159,7 +154,7 @@ describe('an overdue passport', () => {
   });
 
   it('can be turned on again among the dismissed reminders', async () => {
-    await dismissInList();
+    await dismissReminderInList();
 
     await pressButtons('Dismissed', 'Turn on Passport');
 

@@ -166,7 +166,7 @@ it('refuses a PDF of 51 pages with the cause', async () => {
   expect(await screen.findByText('This PDF has 51 pages. The limit is 50.')).toBeVisible();
 });
 
-it('says why a password-protected PDF was not read', async () => {
+it('explains why a password-protected PDF was not read', async () => {
   await scanFile(await buildPdf({ userPassword: 'secret' }));
 
   expect(await screen.findByText(/This PDF needs a password/)).toBeVisible();

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDocument, buildEvent, buildProfile, buildRecord } from '../builders';
-import { enterText, pressButton, pressButtons, pressControl, selectTab } from './support/actions';
+import { enterText, hideSection, pressButton, pressButtons, selectTab } from './support/actions';
 import { openAppWithVault } from './support/app';
 
-function openAppWithProfile(fillProfile) {
+function openAppWithProfile(seedProfile) {
   return openAppWithVault(async (vault) => {
     const { id } = await vault.profiles.saveProfile(buildProfile());
-    await fillProfile(vault, id);
+    await seedProfile(vault, id);
   });
 }
 
@@ -17,7 +17,7 @@ function openAppWithRecords(...overridesList) {
   );
 }
 
-async function searchFor(text) {
+async function enterSearchQuery(text) {
   await selectTab('Search');
   await enterText('Search everything', text);
 }
@@ -28,9 +28,7 @@ describe('acceptance check 8: with the School section hidden', () => {
       typeCode: 'campRegistration',
       values: { campName: 'Camp Pinecrest' },
     });
-    await selectTab('Settings');
-    await pressButton('Hidden sections');
-    await pressControl('switch', 'School');
+    await hideSection('School');
   });
 
   it('the type picker has no school type', async () => {
@@ -43,7 +41,7 @@ describe('acceptance check 8: with the School section hidden', () => {
   });
 
   it('Search still finds an existing school record', async () => {
-    await searchFor('pinecrest');
+    await enterSearchQuery('pinecrest');
 
     expect(await screen.findByText('Camp Pinecrest')).toBeVisible();
   });
@@ -52,14 +50,14 @@ describe('acceptance check 8: with the School section hidden', () => {
 it('lists a result under its profile', async () => {
   await openAppWithRecords({});
 
-  await searchFor('passport');
+  await enterSearchQuery('passport');
 
   expect(await screen.findByRole('heading', { name: 'Maya Rivera' })).toBeVisible();
 });
 
 it('opens a record that was found by a masked number', async () => {
   await openAppWithRecords({ values: { surname: 'Rivera', passportNumber: 'B00055421' } });
-  await searchFor('b0005');
+  await enterSearchQuery('b0005');
 
   await pressButton('Passport number: •••• 5421');
 
@@ -75,17 +73,17 @@ it('leads from recognized text through the document to its event', async () => {
   await openAppWithProfile((vault, profileId) =>
     vault.events.saveEvent(buildEvent(profileId, { notes: 'Slipped', attachments: [document] })),
   );
-  await searchFor('lakeside');
+  await enterSearchQuery('lakeside');
 
   await pressButtons('Summary.pdf', 'Open event');
 
   expect(await screen.findByDisplayValue('Slipped')).toBeVisible();
 });
 
-it('says when nothing matches', async () => {
+it('shows the empty state when nothing matches', async () => {
   await openAppWithRecords({});
 
-  await searchFor('zebra');
+  await enterSearchQuery('zebra');
 
   expect(await screen.findByText(/^Nothing matches “zebra”/)).toBeVisible();
 });
@@ -93,10 +91,10 @@ it('says when nothing matches', async () => {
 describe('with more matches than the limit', () => {
   beforeEach(async () => {
     await openAppWithRecords(...Array(21).fill({}));
-    await searchFor('passport');
+    await enterSearchQuery('passport');
   });
 
-  it('says that it shows only the best', async () => {
+  it('shows the truncation notice', async () => {
     expect(await screen.findByText('Showing the 20 best matches')).toBeVisible();
   });
 
@@ -109,7 +107,7 @@ describe('with more matches than the limit', () => {
 
 it('retries a failed search', async () => {
   const phone = await openAppWithRecords({});
-  await searchFor('zebra');
+  await enterSearchQuery('zebra');
   await screen.findByText('No results');
   const executeSpy = jest
     .spyOn(phone.services.sqlDatabase, 'execute')

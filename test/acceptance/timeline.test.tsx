@@ -20,7 +20,7 @@ async function openProfile(...events) {
   return phone;
 }
 
-async function startFall() {
+async function openFallEventForm() {
   await pressButtons('Timeline', 'Add event');
   await pressControl('radio', 'Fall');
   await chooseDate('Started', '2025-10-03');
@@ -36,7 +36,7 @@ it('acceptance check 7: a flagged medication and a fall are on the timeline in d
   await pressControl('checkbox', 'Add to timeline');
   await pressButtons('Save', /Medical$/, /Rosa$/);
 
-  await startFall();
+  await openFallEventForm();
   await pressButton('Save');
 
   await screen.findByText('Oct 3');
@@ -54,7 +54,7 @@ it('filters by type', async () => {
 
 it('refuses an end before the start', async () => {
   await openProfile();
-  await startFall();
+  await openFallEventForm();
   await chooseDate('Ended', '2025-10-01');
 
   await pressButton('Save');
@@ -65,7 +65,7 @@ it('refuses an end before the start', async () => {
 it('saves an attachment with an event', async () => {
   const phone = await openProfile();
   phone.filePicker.enqueueFiles(getSamplePath('blank-photo.jpg'));
-  await startFall();
+  await openFallEventForm();
   await pressButtons('Add a document', 'Take a photo');
   await screen.findByLabelText('Open blank-photo.jpg');
 

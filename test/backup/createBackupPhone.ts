@@ -12,12 +12,12 @@ export interface BackupPhone extends TestPhone {
   getStatus(): BackupStatus;
 }
 
-/** Opens the vault anew, as after a kill: only what was stored survives. */
+/** Reopens the vault as after process termination, with no in-memory state. */
 export async function launchApp<Phone extends TestPhone & Pick<BackupPhone, 'settings'>>(
   phone: Phone,
 ): Promise<Phone & BackupPhone> {
   const vault = await openVault(phone.services);
-  // No test cuts the power, and waiting for the disk would dominate the run time.
+  // No test simulates a power loss, and fsync would dominate the run time.
   await phone.services.sqlDatabase.execute({ sql: 'PRAGMA synchronous = OFF' });
   const backup = new BackupService(phone.services, vault, phone.settings);
   return { ...phone, vault, backup, getStatus: () => backup.statusStore.getState() };

@@ -13,12 +13,12 @@ const QUERIES = {
 
 export interface VaultContents {
   rows: Record<string, SqlRow[]>;
-  /** The SHA-256 of the bytes that each document reads as, by document id. */
+  /** The SHA-256 of the decrypted bytes of each document, by document id. */
   fileHashes: Record<string, string>;
   hiddenCategories: string[];
 }
 
-/** Everything that a restore must bring back, read with SQL rather than with the snapshot code. */
+/** Everything that a restore must reproduce, read with SQL rather than with the snapshot code. */
 export async function readVaultContents({
   services,
   vault,

@@ -2,7 +2,7 @@ import { cpSync, rmSync } from 'node:fs';
 
 import { type BackupPhone, launchApp } from './createBackupPhone';
 
-/** Copies the phone's files and its drive. The result puts both back and relaunches the app. */
+/** Copies the phone's files and its drive. The returned function restores both and relaunches the app. */
 export async function saveCheckpoint(phone: BackupPhone): Promise<() => Promise<BackupPhone>> {
   const directories = [phone.rootDirectory, phone.driveDirectory];
   await phone.services.sqlDatabase.execute({ sql: 'PRAGMA wal_checkpoint(TRUNCATE)' });

@@ -1,9 +1,8 @@
 import { createAuthenticator } from '@hearthfile/dev/stand-ins/authenticator';
 import type { PhoneControls } from '@hearthfile/dev/stand-ins/phoneControls';
-import type { AuthenticationResult, Authenticator, LockMethod } from '@hearthfile/device';
+import type { AuthenticationResult, Authenticator } from '@hearthfile/device';
 
 export interface FakeAuthenticator extends Authenticator {
-  setLockMethod(lockMethod: LockMethod): void;
   /** Applies to one `authenticateUser` call. An Error makes that call reject. */
   setNextResult(result: AuthenticationResult | Error): void;
 }
@@ -15,10 +14,6 @@ export function createFakeAuthenticator(controls: PhoneControls): FakeAuthentica
 
   return {
     ...authenticator,
-
-    setLockMethod(lockMethod) {
-      controls.lockMethod = lockMethod;
-    },
 
     setNextResult(result) {
       if (result instanceof Error) authenticateUser.mockRejectedValueOnce(result);

@@ -49,7 +49,7 @@ export function buildErrorResponse(status: number, reason: string): ApiResponse 
   return buildJsonResponse({ error: { code: status, message: reason, errors } }, status);
 }
 
-/** Each file is a second newer than the last, whatever the clock of the test says. */
+/** `createdTime` is one second after that of the previous file, independent of the test's clock. */
 export function addFile(
   state: DriveState,
   name: string,

@@ -27,7 +27,7 @@ export function createFakeKeychain(): FakeKeychain {
   return keychain;
 }
 
-/** Pass one `keychain` to two phones to simulate keychain sync. */
+/** With the default `keychain`, which is empty, `get` resolves null for the key of any other phone. */
 export function createFakeKeyStore(keychain: Keychain = createFakeKeychain()): KeyStore {
   return createKeyStore(nodeCrypto, keychain);
 }

@@ -22,7 +22,7 @@ function listBlockLines(block: Block): (string | undefined)[] {
   }
 }
 
-/** One line a row. The prefix `#` marks a heading, `!` an alert and `@` an attachment. */
+/** One line per row. The prefix `#` marks a heading, `!` an alert and `@` an attachment. */
 export function listPrintoutLines({ blocks }: Printout): string[] {
   return blocks.flatMap(listBlockLines).filter((line) => line !== undefined);
 }

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { artwork, LOGO_SIZE } from './artwork';
 
 const IOS_ASSET_DIRECTORY = 'apps/mobile/ios/Hearthfile/Images.xcassets';
-const ANDROID_RESOURCE_DIRECTORY = 'apps/mobile/android/app/src/main/res';
+const ANDROID_RESOURCE_DIRECTORY = 'apps/mobile/android/app/src/writeIcons/res';
 
 const IOS_ICON_SIZE_PX = 1024;
 const IOS_SCALES = [2, 3];
@@ -97,7 +97,7 @@ async function writeIcon(icon: Icon): Promise<void> {
   await image.toFile(path);
 }
 
-async function main(): Promise<void> {
+async function writeIcons(): Promise<void> {
   const androidIcons = Object.entries(ANDROID_SCALE_BY_DENSITY).flatMap(([density, scale]) =>
     listAndroidIcons(density, scale),
   );
@@ -106,4 +106,4 @@ async function main(): Promise<void> {
   console.log(`Wrote ${icons.length} images.`);
 }
 
-void main();
+void writeIcons();

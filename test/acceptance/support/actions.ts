@@ -29,3 +29,10 @@ export async function chooseDate(label: string, date: string): Promise<void> {
   fireEvent.changeText(await screen.findByTestId('datePicker'), date);
   if (Platform.OS === 'ios') await pressButton('Done');
 }
+
+/** Ends on the Hidden sections screen. */
+export async function hideSection(name: Name): Promise<void> {
+  await selectTab('Settings');
+  await pressButton('Hidden sections');
+  await pressControl('switch', name);
+}

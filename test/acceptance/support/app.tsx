@@ -49,13 +49,13 @@ export async function openApp(phone?: TestPhone): Promise<TestPhone> {
   return launchedPhone;
 }
 
-/** Opens the app on a vault that `fillVault` prepared. */
+/** Opens the app on a vault that `seedVault` prepared. */
 export async function openAppWithVault(
-  fillVault: (vault: Vault) => Promise<unknown>,
+  seedVault: (vault: Vault) => Promise<unknown>,
   phone: TestPhone = createTestPhone(),
 ): Promise<TestPhone> {
   const vault = await openVault(phone.services);
-  await fillVault(vault);
+  await seedVault(vault);
   await vault.close();
   return openApp(phone);
 }

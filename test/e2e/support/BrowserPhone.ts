@@ -1,4 +1,3 @@
-import { NOTIFICATION_TAP_EVENT } from '@hearthfile/dev/browser/notificationTapEvent';
 import type { PhoneName, RemoteServices } from '@hearthfile/dev/server/createSimulator';
 import type { PhoneControls } from '@hearthfile/dev/stand-ins/phoneControls';
 import type { Locator, Page } from '@playwright/test';
@@ -64,16 +63,6 @@ export class BrowserPhone {
       button.click(),
     ]);
     await fileChooser.setFiles(paths);
-  }
-
-  async tapNotification(recordId: string): Promise<void> {
-    await this.page.evaluate(
-      ({ type, detail }) => window.dispatchEvent(new CustomEvent(type, { detail })),
-      {
-        type: NOTIFICATION_TAP_EVENT,
-        detail: recordId,
-      },
-    );
   }
 
   /** Keeps matching calls pending until the returned function is called. */

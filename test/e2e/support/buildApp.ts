@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-/** Playwright's global setup: builds the dev entry point once a run. Returns the teardown. */
+/** Playwright's global setup: builds the dev entry point once per run. Returns the teardown. */
 export default async function buildApp(): Promise<() => Promise<void>> {
   const buildDirectory = await mkdtemp(join(tmpdir(), 'hearthfile-build-'));
   // Only React's development build logs the warnings that fail a test.

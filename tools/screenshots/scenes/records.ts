@@ -3,7 +3,7 @@ import { getControl, tapButtons, waitForText } from '@hearthfile/test/e2e/suppor
 import { createSampleScene } from '../createSampleScene';
 import type { Scenes } from '../Scene';
 
-const PASSPORT_PATH = ['Maya', 'IDs', 'Passport'];
+const PASSPORT_BUTTON_NAMES = ['Maya', 'IDs', 'Passport'];
 
 const showTypePicker = createSampleScene(['Maya', 'Add record'], 'Suggested for Maya');
 
@@ -27,16 +27,16 @@ export const scenes: Scenes = {
     await waitForText(context.page, 'Enter the medication');
   },
 
-  editor: createSampleScene([...PASSPORT_PATH, 'Edit'], 'Required'),
-  'lead-time': createSampleScene([...PASSPORT_PATH, 'Remind me'], 'Days before'),
-  detail: createSampleScene(PASSPORT_PATH, 'Expires in 20 days'),
+  editor: createSampleScene([...PASSPORT_BUTTON_NAMES, 'Edit'], 'Required'),
+  'lead-time': createSampleScene([...PASSPORT_BUTTON_NAMES, 'Remind me'], 'Days before'),
+  detail: createSampleScene(PASSPORT_BUTTON_NAMES, 'Expires in 20 days'),
   'detail-medication': createSampleScene(['Rosa', 'Medical', 'Apixaban'], 'Details'),
   'detail-contact': createSampleScene(['Maya', 'Medical', 'Elena'], 'Details'),
   'change-history': createSampleScene(
     ['Alder Street', 'Insurance', 'Home insurance', 'Change history'],
     'Record added',
   ),
-  copy: createSampleScene([...PASSPORT_PATH, 'Copy to'], 'Copy record'),
-  deletion: createSampleScene([...PASSPORT_PATH, 'Delete'], 'Delete record'),
-  undo: createSampleScene([...PASSPORT_PATH, 'Delete', 'Delete record'], 'Undo'),
+  copy: createSampleScene([...PASSPORT_BUTTON_NAMES, 'Copy to'], 'Copy record'),
+  deletion: createSampleScene([...PASSPORT_BUTTON_NAMES, 'Delete'], 'Delete record'),
+  undo: createSampleScene([...PASSPORT_BUTTON_NAMES, 'Delete', 'Delete record'], 'Undo'),
 };

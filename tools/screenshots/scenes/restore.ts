@@ -25,7 +25,7 @@ async function deleteItems(vault: Vault): Promise<void> {
   }
 }
 
-const HISTORY: PastBackup[] = [
+const PAST_BACKUPS: PastBackup[] = [
   ...[52_000, 43_700, 39_100, 35_600, 30_500, 26_800, 21_300, 17_250, 9_900, 3_400, 95].map(
     (ageMinutes) => ({ ageMinutes }),
   ),
@@ -39,8 +39,11 @@ function tapNewestPoint(page: Page): Promise<void> {
     .click();
 }
 
-async function openRestorePoints({ page, phone }: SceneContext, history = HISTORY): Promise<void> {
-  await backUpSampleFamily(phone, history);
+async function openRestorePoints(
+  { page, phone }: SceneContext,
+  pastBackups = PAST_BACKUPS,
+): Promise<void> {
+  await backUpSampleFamily(phone, pastBackups);
   await phone.launchAndUnlockApp();
   await selectTab(page, 'Settings');
   await tapButtons(page, 'Restore points');
@@ -70,7 +73,7 @@ function createRestoreScene(
 }
 
 /** The largest files on the drive are documents, and the smallest are shards. */
-async function damageTwoFiles(
+async function corruptTwoFiles(
   { services: { cloudDrive } }: BrowserPhone,
   sizeOrder: 'asc' | 'desc',
 ): Promise<void> {
@@ -135,9 +138,9 @@ export const scenes: Scenes = {
     /^[1-9]\d* of \d+ documents/,
   ),
   done: showRestoredVault,
-  damaged: createRestoreScene((phone) => damageTwoFiles(phone, 'asc'), 'This backup is damaged'),
+  damaged: createRestoreScene((phone) => corruptTwoFiles(phone, 'asc'), 'This backup is damaged'),
   'damaged-documents': createRestoreScene(
-    (phone) => damageTwoFiles(phone, 'desc'),
+    (phone) => corruptTwoFiles(phone, 'desc'),
     'Restore everything else',
   ),
   'not-synced': createRestoreScene(
@@ -156,7 +159,7 @@ export const scenes: Scenes = {
   },
 
   'deleted-items': async (context) => {
-    await openRestorePoints(context, HISTORY.slice(-1));
+    await openRestorePoints(context, PAST_BACKUPS.slice(-1));
     await tapNewestPoint(context.page);
     await tapButtons(context.page, 'Bring back only deleted items');
     await getControl(context.page, 'checkbox', 'Passport').click();

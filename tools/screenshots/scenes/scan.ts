@@ -22,8 +22,8 @@ function createScanScene(
   };
 }
 
-const LICENSE = 'drivers-license-front.jpg';
-const showAssignment = createScanScene(LICENSE, [], 'Looks like');
+const LICENSE_FILE_NAME = 'drivers-license-front.jpg';
+const showAssignment = createScanScene(LICENSE_FILE_NAME, [], 'Looks like');
 
 export const scenes: Scenes = {
   source: async ({ page, phone }) => {
@@ -34,16 +34,16 @@ export const scenes: Scenes = {
 
   'camera-denied': async (context) => {
     context.phone.controls.isCameraDenied = true;
-    await createScanScene(LICENSE, [], 'Open settings')(context);
+    await createScanScene(LICENSE_FILE_NAME, [], 'Open settings')(context);
   },
 
   reading: async (context) => {
     context.phone.holdCalls('textRecognizer.recognizeText');
-    await createScanScene(LICENSE, [], 'Reading your document')(context);
+    await createScanScene(LICENSE_FILE_NAME, [], 'Reading your document')(context);
   },
 
   assignment: showAssignment,
-  'update-offer': createScanScene(LICENSE, ['Review details'], 'Update it'),
+  'update-offer': createScanScene(LICENSE_FILE_NAME, ['Review details'], 'Update it'),
   review: createScanScene('prescription-label.jpg', ['Review details'], 'filled in'),
 
   'review-other-holder': async (context) => {
