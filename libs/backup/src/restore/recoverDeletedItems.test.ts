@@ -116,6 +116,17 @@ it('keeps an edit that only the soft-deleted row holds', async () => {
   expect(await readVaultContents(phone)).toEqual(expectedContents);
 });
 
+it('brings back a soft-deleted profile with a record that was added after the point', async () => {
+  const phone = await createFamilyPhone();
+  const pointId = await createPoint(phone);
+  await addRecord(phone, { typeCode: 'allergy', values: { allergen: 'Peanuts' } });
+  await phone.vault.deletions.deleteProfile(phone.profileId);
+
+  await recoverItems(phone, pointId, [phone.profileId]);
+
+  expect(await countRecords(phone)).toBe(2);
+});
+
 it('returns a document to the profile that its record has moved to', async () => {
   const phone = await createFamilyPhone();
   const [document] = await phone.vault.documents.listAttachments(phone.profileId);

@@ -74,7 +74,12 @@ export function planRecovery(
   const storedTree = buildItemTree(storedRows);
   // A soft-deleted row of the vault takes precedence: it may hold edits that no point has.
   const tree = new Map([...buildItemTree(pointRows), ...storedTree]);
-  const selectedIds = expandSelection(listRecoverableItems(pointRows, storedRows), itemIds);
+  const recoverableItems = [
+    ...listRecoverableItems(pointRows, storedRows),
+    // Children that were added after the point, and soft-deleted with their parent.
+    ...listRecoverableItems(storedRows, storedRows),
+  ];
+  const selectedIds = expandSelection(recoverableItems, itemIds);
   const items = collectMissingItems(tree, storedTree, selectedIds);
 
   // A record that was not purged still has its revisions and reminder.
