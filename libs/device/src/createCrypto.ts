@@ -1,3 +1,5 @@
+import { hex } from '@scure/base';
+
 import { DeviceError } from './DeviceError';
 import type { Crypto } from './security';
 
@@ -8,7 +10,7 @@ const TAG_BYTE_COUNT = 16;
 /** The number of bytes that `encryptBytes` adds to its plaintext. */
 export const ENCRYPTION_OVERHEAD_BYTE_COUNT = NONCE_BYTE_COUNT + TAG_BYTE_COUNT;
 
-interface Digest {
+interface Hmac {
   update(data: Uint8Array): { digest(encoding: 'hex'): string };
 }
 
@@ -22,8 +24,8 @@ interface Cipher {
 interface CryptoModule {
   randomBytes(byteCount: number): Uint8Array;
   randomUUID(): string;
-  createHash(algorithm: 'sha256'): Digest;
-  createHmac(algorithm: 'sha256', key: Uint8Array): Digest;
+  subtle: { digest(algorithm: 'SHA-256', data: Uint8Array): Promise<ArrayBuffer> };
+  createHmac(algorithm: 'sha256', key: Uint8Array): Hmac;
   hkdfSync(
     digest: 'sha256',
     key: Uint8Array,
@@ -68,7 +70,7 @@ export function createCrypto(module: CryptoModule, codec: TextCodec): Crypto {
     },
 
     async computeSha256(bytes) {
-      return module.createHash('sha256').update(bytes).digest('hex');
+      return hex.encode(new Uint8Array(await module.subtle.digest('SHA-256', bytes)));
     },
 
     async computeHmacs(key, messages) {
