@@ -64,6 +64,11 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   },
   withAction: { paddingBottom: 0 },
   content: { flex: 1, gap: 2 },
-  action: { alignSelf: 'flex-start', justifyContent: 'center', marginTop: -spacing.sm },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    marginTop: -spacing.sm,
+    paddingVertical: spacing.md,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -63,7 +63,7 @@ export function Row({
       {icon && <Icon icon={icon} color={colors[titleColor]} />}
       {leading}
       <View style={isLargeText ? styles.stackedBody : styles.body}>
-        <View style={!isLargeText && styles.texts}>
+        <View style={isLargeText ? styles.stackedTexts : styles.texts}>
           <Text weight="medium" color={titleColor}>
             {title}
           </Text>
@@ -120,5 +120,6 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   texts: { flex: 1 },
+  stackedTexts: { alignSelf: 'stretch' },
   action: { paddingRight: spacing.xs },
 }));
