@@ -63,6 +63,13 @@ it('evicts only large local files that are uploaded', async () => {
   expect(ICloudModule.evictFiles).toHaveBeenLastCalledWith(['a.chunk']);
 });
 
+it('omits a file with a quota error from the listing, although its local copy exists', async () => {
+  ICloudModule.queryFiles.mockResolvedValue([OVER_QUOTA_FILE]);
+  ICloudModule.listLocalFiles.mockResolvedValue([{ name: 'a.chunk', byteSize: 500_000 }]);
+
+  expect(await createICloudDrive().list()).toEqual([]);
+});
+
 it('rejects a put with driveFull after a listing shows a quota error', async () => {
   const drive = createICloudDrive();
   ICloudModule.queryFiles.mockResolvedValue([OVER_QUOTA_FILE]);

@@ -4,7 +4,7 @@ import {
   type DeviceErrorCode,
   isDeviceError,
 } from '@hearthfile/device';
-import { TimeoutError, uniqBy, withTimeout } from 'es-toolkit';
+import { differenceBy, TimeoutError, uniqBy, withTimeout } from 'es-toolkit';
 import { NativeModules } from 'react-native';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 
@@ -85,14 +85,17 @@ export function createICloudDrive(): CloudDrive {
       const iCloudFiles = await callModule(() => iCloudModule.queryFiles());
       // The metadata query does not yet include a file that was just written.
       const localFiles = await callModule(() => iCloudModule.listLocalFiles());
-      isDriveFull = iCloudFiles.some(isOverQuota);
+      const overQuotaFiles = iCloudFiles.filter(isOverQuota);
+      isDriveFull = overQuotaFiles.length > 0;
       evictUploadedFiles(iCloudFiles);
 
       const entries = [
         ...iCloudFiles.map(({ name, byteSize, isUploaded }) => ({ name, byteSize, isUploaded })),
         ...localFiles.map((file) => ({ ...file, isUploaded: false })),
       ];
-      return uniqBy(entries, ({ name }) => name);
+      const uniqueEntries = uniqBy(entries, ({ name }) => name);
+      // The backup calls `put` again for an unlisted file, and that rejection reports the cause.
+      return differenceBy(uniqueEntries, overQuotaFiles, ({ name }) => name);
     },
 
     async put(name, bytes) {
