@@ -10,6 +10,7 @@ import {
   useIsLargeText,
   useTheme,
 } from '@hearthfile/ui';
+import { compact } from 'es-toolkit';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -83,6 +84,8 @@ export function SelectionRow({
     <View style={{ paddingLeft: node.depth * (isLargeText ? spacing.md : spacing.xxl) }}>
       <CheckboxRow
         {...rowProps}
+        // Without a label, Android replaces the name with "mixed" and never restores it.
+        aria-label={compact([title, rowProps.subtitle]).join(' ')}
         checked={checked}
         onChange={onCheckedChange}
         action={

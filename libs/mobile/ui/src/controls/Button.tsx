@@ -42,6 +42,8 @@ export function Button({
     <Touchable
       onPress={onPress}
       disabled={isDisabled || isBusy}
+      // Without a label, Android replaces the name with "busy" and never restores it.
+      aria-label={label}
       aria-busy={isBusy}
       style={[styles.button, fill && { backgroundColor: colors[fill] }]}
     >

@@ -12,6 +12,8 @@ export function useDialogProps(title: string, onClose: () => void): ViewProps {
   return {
     role: 'dialog',
     'aria-modal': true,
+    // A native View ignores aria-modal. It would be flattened, and never receive the escape gesture.
+    accessibilityViewIsModal: true,
     'aria-label': title,
     onAccessibilityEscape: onClose,
   };
