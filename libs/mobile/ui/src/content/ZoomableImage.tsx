@@ -75,7 +75,9 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactNode {
             aria-label={label}
             source={{ uri }}
             resizeMode="contain"
-            style={styles.fill}
+            // By default, Android decodes an image larger than 2,048 px at half its resolution.
+            resizeMethod="none"
+            style={styles.image}
           />
         </Animated.View>
       </View>
@@ -86,4 +88,6 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps): ReactNode {
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
+  // iOS decodes an image at its layout size. Twice that size keeps small print sharp when zoomed.
+  image: { position: 'absolute', inset: '-50%', transform: [{ scale: 0.5 }] },
 });
