@@ -22,10 +22,16 @@ export interface PdfViewerProps {
   onError: () => void;
 }
 
+/** Renders nothing. Applies `preference` to system dialogs and bars and to the privacy cover. */
+export interface SystemAppearanceProps {
+  preference: ColorScheme | 'system';
+}
+
 /** The views that only a native library can draw. An entry point passes them to `<App>`. */
 export interface NativeViews {
   DatePicker: ComponentType<DatePickerProps>;
   PdfViewer: ComponentType<PdfViewerProps>;
+  SystemAppearance?: ComponentType<SystemAppearanceProps>;
 }
 
 export const NativeViewsContext = createContext<NativeViews | null>(null);
