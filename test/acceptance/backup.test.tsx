@@ -11,8 +11,8 @@ import {
   flipLastBit,
   getDrivePath,
   getOriginalPath,
-  launchApp as reopenVault,
   readVaultContents,
+  relaunchPhone,
 } from '../backup';
 import { createTestPhone } from '../createTestPhone';
 import { createFakeKeyStore } from '../fakes/keyStore';
@@ -80,7 +80,7 @@ describe('acceptance check 11: a new phone restores the offered point', () => {
 
     expect(await screen.findByText('Maya Rivera')).toBeOnTheScreen();
     screen.unmount();
-    expect(await readVaultContents(await reopenVault({ ...oldPhone, ...newPhone }))).toEqual(
+    expect(await readVaultContents(await relaunchPhone({ ...oldPhone, ...newPhone }))).toEqual(
       await readVaultContents(oldPhone),
     );
   });

@@ -13,7 +13,7 @@ export interface BackupPhone extends TestPhone {
 }
 
 /** Reopens the vault as after process termination, with no in-memory state. */
-export async function launchApp<Phone extends TestPhone & Pick<BackupPhone, 'settings'>>(
+export async function relaunchPhone<Phone extends TestPhone & Pick<BackupPhone, 'settings'>>(
   phone: Phone,
 ): Promise<Phone & BackupPhone> {
   const vault = await openVault(phone.services);
@@ -24,5 +24,5 @@ export async function launchApp<Phone extends TestPhone & Pick<BackupPhone, 'set
 }
 
 export function createBackupPhone(options?: TestPhoneOptions): Promise<BackupPhone> {
-  return launchApp({ ...createTestPhone(options), settings: createHiddenCategoriesSetting() });
+  return relaunchPhone({ ...createTestPhone(options), settings: createHiddenCategoriesSetting() });
 }

@@ -4,4 +4,5 @@ export * from './driveFiles';
 export * from './injectFault';
 export * from './points';
 export * from './readVaultContents';
+export * from './runDuringUpload';
 export * from './saveCheckpoint';

@@ -1,6 +1,6 @@
 import { cpSync, rmSync } from 'node:fs';
 
-import { type BackupPhone, launchApp } from './createBackupPhone';
+import { type BackupPhone, relaunchPhone } from './createBackupPhone';
 
 /** Copies the phone's files and its drive. The returned function restores both and relaunches the app. */
 export async function saveCheckpoint(phone: BackupPhone): Promise<() => Promise<BackupPhone>> {
@@ -16,6 +16,6 @@ export async function saveCheckpoint(phone: BackupPhone): Promise<() => Promise<
       rmSync(directory, { recursive: true });
       cpSync(`${directory}.checkpoint`, directory, { recursive: true });
     }
-    return launchApp(phone);
+    return relaunchPhone(phone);
   };
 }

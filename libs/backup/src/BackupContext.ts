@@ -18,7 +18,7 @@ export interface HiddenCategoriesSetting {
   subscribeToChanges(listener: () => void): () => void;
 }
 
-/** What every backup and restore operation works with. */
+/** The dependencies of every backup and restore operation. */
 export interface BackupContext {
   services: BackupServices;
   vault: Vault;

@@ -29,7 +29,7 @@ export function startNotificationSync({
   let hasRequestedPermission = false;
   let isStopped = false;
 
-  /** The prompt follows the save that gives it a purpose, never a launch. */
+  /** Prompts only after a vault change that leaves a reminder, never at launch. */
   async function requestPermissionIfNeeded(): Promise<void> {
     if (!hasVaultChanged || hasRequestedPermission) return;
     if ((await scheduler.getPermission()) !== 'undetermined') return;

@@ -31,7 +31,7 @@ async function applyNotifications(
   return pendingIds;
 }
 
-/** Makes the system's pending notifications those of the nearest reminders. It changes only what differs. */
+/** Reconciles the system's pending notifications with the nearest reminders. */
 export async function syncNotifications(
   vault: Vault,
   scheduler: NotificationScheduler,

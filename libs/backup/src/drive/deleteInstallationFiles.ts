@@ -4,7 +4,7 @@ import { getInstallationId, parseManifestName } from '../format/fileNames';
 import type { DriveClient } from './DriveClient';
 import type { Listing } from './listing';
 
-/** Manifests go first, so an interruption never leaves a listed point without its chunks. */
+/** Deletes manifests first, so an interruption never leaves a listed point without its chunks. */
 export async function deleteInstallationFiles(
   drive: DriveClient,
   listing: Listing,

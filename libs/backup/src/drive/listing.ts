@@ -4,7 +4,7 @@ import type { BackupFile } from '@hearthfile/vault';
 /** The entries of `CloudDrive.list()`, by name. */
 export type Listing = ReadonlyMap<string, DriveEntry>;
 
-/** Whether the drive has the file at its right size, possibly as a local copy only. */
+/** Whether the drive has the file at the expected `byteSize`, possibly as a local copy only. */
 export function isFileStored(listing: Listing, { name, byteSize }: BackupFile): boolean {
   return listing.get(name)?.byteSize === byteSize;
 }

@@ -10,7 +10,7 @@ import { selectExpiredPoints } from './retention';
 
 const STAGED_FILE_RETENTION_DAYS = 7;
 
-/** A file that is deleted from the record first is deleted from the drive by any later run. */
+/** Removes the points from the database first, so a later run completes an interrupted deletion. */
 async function prunePoints(
   { services, vault, drive, keys }: BackupContext,
   listing: Listing,

@@ -51,7 +51,7 @@ async function listMissingFiles(
 
 /**
  * Makes the newest point hold the vault's current state, by writing a point or by uploading the
- * files that it lost. Resolves a listing from after the last upload. Deletes nothing.
+ * missing files. Resolves a listing from after the last upload. Deletes nothing.
  */
 export async function createBackup(
   context: BackupContext,
@@ -75,8 +75,10 @@ export async function createBackup(
   const upload = await uploadSnapshot(context, cipher, intactListing, onProgress);
 
   const isRepaired = differenceBy(missingFiles, upload.chunks, (file) => file.name).length === 0;
-  const hasRegainedFile = upload.chunks.some((chunk) => skippedSha256s.includes(chunk.sha256));
-  if (isDue || !isRepaired || hasRegainedFile)
+  const hasUploadedSkippedFile = upload.chunks.some((chunk) =>
+    skippedSha256s.includes(chunk.sha256),
+  );
+  if (isDue || !isRepaired || hasUploadedSkippedFile)
     await writePoint(context, cipher, reservation, upload);
   return drive.listFiles();
 }

@@ -12,11 +12,11 @@ export async function listUnsavedFiles(
 ): Promise<string[]> {
   const sha256s: string[] = [];
   for (const sha256 of point.skippedSha256s) {
-    const isLost = await vault.snapshots.readFile(sha256).then(
+    const isMissingOrDamaged = await vault.snapshots.readFile(sha256).then(
       (bytes) => bytes === null,
       () => false,
     );
-    if (!isLost) sha256s.push(sha256);
+    if (!isMissingOrDamaged) sha256s.push(sha256);
   }
   return sha256s;
 }

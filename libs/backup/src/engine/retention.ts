@@ -8,25 +8,25 @@ const RETENTION_DAYS = 180;
 const MAX_TRUSTED_GAP_DAYS = 30;
 
 /** A long gap since the previous day of use may mean that the clock is wrong. */
-function isClockSuspect(points: readonly LocalPoint[], today: IsoDate): boolean {
+function isClockUnreliable(points: readonly LocalPoint[], today: IsoDate): boolean {
   const previousDate = points.map(({ header }) => header.localDate).find((date) => date !== today);
   return previousDate !== undefined && countDaysBetween(previousDate, today) > MAX_TRUSTED_GAP_DAYS;
 }
 
 /** Returns the points that the retention policy no longer keeps. `points` is newest first. */
 export function selectExpiredPoints(points: readonly LocalPoint[], today: IsoDate): LocalPoint[] {
-  const maxAgeDays = isClockSuspect(points, today) ? Infinity : RETENTION_DAYS;
+  const maxAgeDays = isClockUnreliable(points, today) ? Infinity : RETENTION_DAYS;
   const isWithinMaxAge = ({ header }: LocalPoint): boolean =>
     countDaysBetween(header.localDate, today) <= maxAgeDays;
 
   const uploadedPoints = points.filter((point) => point.isUploaded);
-  const waitingPoints = takeWhile(points, (point) => !point.isUploaded);
+  const uploadPendingPoints = takeWhile(points, (point) => !point.isUploaded);
   const recentPoints = uploadedPoints.slice(0, RECENT_POINT_COUNT);
   const dailyPoints = uniqBy(uploadedPoints, ({ header }) => header.localDate);
   const preRestorePoints = points.filter((point) => point.isPreRestore);
 
   const retainedPoints = new Set([
-    ...waitingPoints,
+    ...uploadPendingPoints,
     ...recentPoints,
     ...dailyPoints.filter(isWithinMaxAge),
     ...preRestorePoints.filter(isWithinMaxAge),

@@ -83,7 +83,7 @@ export async function uploadSnapshot(
   }
 
   async function uploadContent(sha256: string, missingChunks: readonly Chunk[]): Promise<void> {
-    // No read failure of one document stops the backup of everything else.
+    // A read failure skips this document instead of failing the backup.
     const content =
       shardBytesBySha256.get(sha256) ?? (await vault.snapshots.readFile(sha256).catch(() => null));
     if (!content) {

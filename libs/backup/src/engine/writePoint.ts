@@ -8,13 +8,13 @@ import { formatManifestName } from '../format/fileNames';
 import { encodeManifest, FORMAT_VERSION } from '../format/manifest';
 import type { UploadedSnapshot } from './uploadSnapshot';
 
-export interface PointReservation {
+interface PointReservation {
   manifestName: string;
   sequence: number;
   createdAt: Date;
 }
 
-/** A number is never used twice, because the manifest of an interrupted backup may still arrive. */
+/** A `sequence` is never reused, because the manifest of an interrupted backup may still arrive. */
 export async function reservePoint({ vault }: BackupContext): Promise<PointReservation> {
   const { installationId, lastSequence: sequence } = await vault.backupState.updateState(
     (state) => ({

@@ -19,7 +19,7 @@ function buildFileIndex(files: readonly DriveFile[]): FileIndex {
  */
 export function createGoogleDrive(options: GoogleDriveOptions): CloudDrive {
   const api = createFilesApi(createRequestSender(options));
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   let cachedIndex: Promise<FileIndex> | null = null;
   let unusedIds: string[] = [];
 
@@ -49,7 +49,7 @@ export function createGoogleDrive(options: GoogleDriveOptions): CloudDrive {
   }
 
   async function uploadFile(name: string, bytes: Uint8Array): Promise<DriveFile> {
-    const file = await api.createFile(await runSerially(allocateFileId), name, bytes);
+    const file = await api.createFile(await runExclusive(allocateFileId), name, bytes);
     if (file.size !== bytes.length) {
       await api.deleteFile(file.id);
       throw new DeviceError(

@@ -1,5 +1,7 @@
 import { encodeUtf8 } from '@hearthfile/device';
 
+import { concatenateBytes } from '../concatenateBytes';
+
 /** Its 128 random bits do not occur in a file by chance. */
 const BOUNDARY = 'hearthfile-7c1f4be09a3d46d2b85e60f1c9a7d358';
 
@@ -14,9 +16,5 @@ export function encodeMultipartBody(metadata: object, bytes: Uint8Array): ArrayB
   );
   const suffix = encodeUtf8(`\r\n--${BOUNDARY}--`);
 
-  const body = new Uint8Array(prefix.length + bytes.length + suffix.length);
-  body.set(prefix);
-  body.set(bytes, prefix.length);
-  body.set(suffix, prefix.length + bytes.length);
-  return body.buffer;
+  return concatenateBytes([prefix, bytes, suffix]).buffer as ArrayBuffer;
 }

@@ -10,11 +10,12 @@ import {
   findDocumentChunkPath,
   findShardChunkPath,
   flipLastBit,
-  launchApp,
   listDriveFiles,
   listOwnPoints,
   readVaultContents,
+  relaunchPhone,
   restoreOnNewPhone,
+  runDuringUpload,
 } from '@hearthfile/test/backup';
 import { buildDocument } from '@hearthfile/test/builders';
 
@@ -157,12 +158,12 @@ describe('invariant 4: every backup repairs', () => {
   });
 });
 
-describe('invariant 5: no change is forgotten', () => {
+describe('invariant 5: no pending change is lost', () => {
   it('backs up a change on the first activation after a kill', async () => {
     const phone = await createFamilyPhone();
     await createPoint(phone);
     await addRecord(phone);
-    const relaunchedPhone = await launchApp(phone);
+    const relaunchedPhone = await relaunchPhone(phone);
 
     await relaunchedPhone.backup.resumeBackup();
 
@@ -173,7 +174,7 @@ describe('invariant 5: no change is forgotten', () => {
     const phone = await createFamilyPhone();
     await createPoint(phone);
     phone.settings.setHiddenCategories(['school']);
-    const relaunchedPhone = await launchApp(phone);
+    const relaunchedPhone = await relaunchPhone(phone);
 
     await relaunchedPhone.backup.resumeBackup();
 
@@ -183,11 +184,7 @@ describe('invariant 5: no change is forgotten', () => {
 
   it('keeps an edit pending that was made while its shard was uploading', async () => {
     const phone = await createFamilyPhone();
-    const { put } = phone.services.cloudDrive;
-    jest.spyOn(phone.services.cloudDrive, 'put').mockImplementationOnce(async (name, bytes) => {
-      await phone.vault.reminders.setDismissed(phone.recordId, true);
-      return put(name, bytes);
-    });
+    runDuringUpload(phone, () => phone.vault.reminders.setDismissed(phone.recordId, true));
 
     await phone.backup.backUpNow();
 

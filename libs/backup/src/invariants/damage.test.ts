@@ -102,7 +102,7 @@ describe('invariant 11: only a failed check marks a point corrupt', () => {
   });
 });
 
-describe('invariant 12: one bad document does not cost the vault', () => {
+describe('invariant 12: one damaged document blocks no other data', () => {
   it.each([
     ['corrupt', flipLastBit, 1],
     ['notSynced', rmSync, 0],
@@ -200,7 +200,7 @@ describe('invariant 12: one bad document does not cost the vault', () => {
     ]);
   });
 
-  it('tells a skipped document from one that has not synced', async () => {
+  it('distinguishes a skipped document from one that has not synced', async () => {
     const oldPhone = await createFamilyPhone();
     flipLastBit(getOriginalPath(oldPhone));
     const { phone, pointId } = await createNewPhone(oldPhone);

@@ -4,11 +4,11 @@ import {
   createFamilyPhone,
   createPoint,
   injectFault,
-  launchApp,
   listDriveFiles,
   listOwnPoints,
   readPointContents,
   readVaultContents,
+  relaunchPhone,
   saveCheckpoint,
 } from '@hearthfile/test/backup';
 import { buildDocument } from '@hearthfile/test/builders';
@@ -31,7 +31,7 @@ async function failEachCall(initialPhone, mode, operation, verify) {
     const [result] = await Promise.allSettled([operation(phone)]);
     fault.removeFault();
     if (!fault.wasTriggered()) return callIndex;
-    await verify(await launchApp(phone), result);
+    await verify(await relaunchPhone(phone), result);
   }
 }
 

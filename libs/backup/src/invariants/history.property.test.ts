@@ -1,10 +1,10 @@
 import {
   advanceDays,
   createBackupPhone,
-  launchApp,
   listOwnPoints,
   readPointContents,
   readVaultContents,
+  relaunchPhone,
 } from '@hearthfile/test/backup';
 import { buildDocument, buildEvent, buildProfile, buildRecord } from '@hearthfile/test/builders';
 import { noop } from 'es-toolkit';
@@ -63,8 +63,8 @@ const ACTIONS = {
   hideCategory: (phone, index) =>
     phone.settings.setHiddenCategories([pickItem(['school', 'travel'], index)]),
   setCloudMode: (phone, index) => (phone.controls.cloudMode = pickItem(CLOUD_MODES, index)),
-  passDays: (_phone, index) => advanceDays(pickItem(DAY_COUNTS, index)),
-  relaunchApp: async (phone) => Object.assign(phone, await launchApp(phone)),
+  advanceClock: (_phone, index) => advanceDays(pickItem(DAY_COUNTS, index)),
+  relaunchApp: async (phone) => Object.assign(phone, await relaunchPhone(phone)),
   async restorePoint(phone, index) {
     const point = pickItem(phone.getStatus().restorePoints, index);
     // A restore is expected to fail during an outage.

@@ -9,8 +9,8 @@ import {
   createFamilyPhone,
   createPoint,
   getDrivePath,
-  launchApp,
   listDriveFiles,
+  relaunchPhone,
   restoreOnNewPhone,
 } from '@hearthfile/test/backup';
 
@@ -60,14 +60,23 @@ describe('invariant 3: an installation deletes only files with its own id', () =
     expect(newPhone.getStatus().canRemoveOtherBackups).toBe(true);
   });
 
-  it('removes every file of the other phone on request, and none of its own', async () => {
+  it('removes every file of the other phone on request', async () => {
+    const { oldPhone, pointId, oldInstallationId } = await createOldPhone();
+    const newPhone = await restoreOnNewPhone(oldPhone, pointId);
+    await createPoint(newPhone);
+
+    await newPhone.backup.removeOtherBackups(oldInstallationId);
+
+    expect(listDriveFiles(newPhone).map(getInstallationId)).not.toContain(oldInstallationId);
+  });
+
+  it('keeps its own files when it removes those of the other phone', async () => {
     const { oldPhone, pointId, oldInstallationId } = await createOldPhone();
     const newPhone = await restoreOnNewPhone(oldPhone, pointId);
     const newPointId = await createPoint(newPhone);
 
     await newPhone.backup.removeOtherBackups(oldInstallationId);
 
-    expect(listDriveFiles(newPhone).map(getInstallationId)).not.toContain(oldInstallationId);
     expect(await countRecords(await restoreOnNewPhone(newPhone, newPointId))).toBe(1);
   });
 
@@ -122,7 +131,7 @@ describe('invariant 13: an empty listing proves nothing', () => {
     const newPhone = await createBackupPhone({ sameAccountAs: oldPhone });
     await newPhone.backup.resumeBackup();
     await newPhone.backup.dismissRestoreOffer();
-    const relaunchedPhone = await launchApp(newPhone);
+    const relaunchedPhone = await relaunchPhone(newPhone);
 
     await relaunchedPhone.backup.loadRestorePoints();
 

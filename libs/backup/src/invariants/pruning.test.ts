@@ -13,6 +13,7 @@ import {
   PASSPORT_SCAN,
   readVaultContents,
   restoreOnNewPhone,
+  runDuringUpload,
 } from '@hearthfile/test/backup';
 
 import { getBackupPhase } from '../service/BackupStatus';
@@ -24,15 +25,6 @@ async function createPoints(phone, pointCount) {
     await addRecord(phone);
     await createPoint(phone);
   }
-}
-
-/** Runs `action` once the next backup has read its snapshot. */
-function runDuringUpload(phone, action) {
-  const { put } = phone.services.cloudDrive;
-  jest.spyOn(phone.services.cloudDrive, 'put').mockImplementationOnce(async (name, bytes) => {
-    await action();
-    return put(name, bytes);
-  });
 }
 
 /** The next point evicts the only one that holds the passport scan. */

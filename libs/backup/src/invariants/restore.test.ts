@@ -12,10 +12,11 @@ import {
   findShardChunkPath,
   flipLastBit,
   getOriginalPath,
-  launchApp,
   listOwnPoints,
   readVaultContents,
+  relaunchPhone,
   restoreOnNewPhone,
+  runDuringUpload,
 } from '@hearthfile/test/backup';
 import { buildDocument } from '@hearthfile/test/builders';
 import { archiveUnreadableVault } from '@hearthfile/vault';
@@ -78,7 +79,7 @@ describe('invariant 9: a restore changes nothing until all is verified', () => {
     await expect(restoreUntilDownloaded(newPhone, pointId)).rejects.toThrow('canceled');
     const get = jest.spyOn(newPhone.services.cloudDrive, 'get');
 
-    await (await launchApp(newPhone)).backup.restoreVault(pointId);
+    await (await relaunchPhone(newPhone)).backup.restoreVault(pointId);
 
     expect(get).not.toHaveBeenCalledWith(basename(findDocumentChunkPath(phone)));
   });
@@ -146,7 +147,7 @@ describe('invariant 10: the current state is backed up first, without pruning', 
     await phone.vault.close();
     rmSync(join(phone.rootDirectory, 'device-key.json'));
     await archiveUnreadableVault(phone.services);
-    const relaunchedPhone = await launchApp(phone);
+    const relaunchedPhone = await relaunchPhone(phone);
 
     await relaunchedPhone.backup.restoreVault(pointId);
 
@@ -180,7 +181,7 @@ describe('invariant 10: the current state is backed up first, without pruning', 
     await expect(phone.backup.restoreVault(pointId)).rejects.toThrow('backupFailed');
   });
 
-  it('goes on after a failed backup when the user accepts that', async () => {
+  it('continues after a failed backup when the user accepts that', async () => {
     const { phone, pointId } = await createPhoneWithUnsavedRecord();
     phone.controls.cloudMode = 'full';
 
@@ -191,11 +192,7 @@ describe('invariant 10: the current state is backed up first, without pruning', 
 
   it('stops when the vault changes after its backup', async () => {
     const { phone, pointId } = await createPhoneWithUnsavedRecord();
-    const { put } = phone.services.cloudDrive;
-    jest.spyOn(phone.services.cloudDrive, 'put').mockImplementationOnce(async (name, bytes) => {
-      await addRecord(phone);
-      return put(name, bytes);
-    });
+    runDuringUpload(phone, () => addRecord(phone));
 
     await expect(phone.backup.restoreVault(pointId)).rejects.toThrow('unexpected');
 

@@ -19,7 +19,7 @@ async function createPhones(options) {
   return { oldPhone, newPhone, pointId, keyId };
 }
 
-const ANDROID = { cloudProvider: 'googleDrive', hasDriveConsent: true };
+const GOOGLE_ACCOUNT = { cloudProvider: 'googleDrive', hasDriveConsent: true };
 
 it('restores with a recovery code typed in lower case with spaces', async () => {
   const { oldPhone, newPhone, pointId, keyId } = await createPhones();
@@ -39,8 +39,8 @@ it('rejects the recovery code of another key', async () => {
   });
 });
 
-it('carries the key to a new Android phone through the password manager', async () => {
-  const { oldPhone, newPhone, pointId, keyId } = await createPhones(ANDROID);
+it('transfers the key to a new Android phone through the password manager', async () => {
+  const { oldPhone, newPhone, pointId, keyId } = await createPhones(GOOGLE_ACCOUNT);
   await oldPhone.backup.keys.saveKeyToPasswordManager();
 
   await newPhone.backup.keys.importFromPasswordManager(keyId);
@@ -50,7 +50,7 @@ it('carries the key to a new Android phone through the password manager', async 
 });
 
 it('does not count the key as saved when the user declines the prompt', async () => {
-  const phone = await createFamilyPhone({ ...ANDROID, shouldAcceptPrompts: false });
+  const phone = await createFamilyPhone({ ...GOOGLE_ACCOUNT, shouldAcceptPrompts: false });
   await createPoint(phone);
 
   await phone.backup.keys.saveKeyToPasswordManager();

@@ -12,7 +12,7 @@ export type KeyImportResult =
   | { status: 'wrongKey' }
   | Exclude<RecoveryCodeResult, { status: 'valid' }>;
 
-/** The key that encrypts new points, and the ways in which a key reaches another phone. */
+/** Loads, exports and imports the key that encrypts new points. */
 export interface KeyManager {
   /** Creates a key when the keychain has none, but never when reading the keychain fails. */
   loadCurrentKey(): Promise<BackupKey>;

@@ -1,7 +1,7 @@
 import { base32crockford } from '@scure/base';
 import { chunk } from 'es-toolkit';
 
-/** A 256-bit key at 5 bits a character, without separators. */
+/** A 256-bit key at 5 bits per character, without separators. */
 export const RECOVERY_CODE_CHARACTER_COUNT = 52;
 
 const GROUP_CHARACTER_COUNT = 4;

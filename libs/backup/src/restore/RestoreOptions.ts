@@ -7,7 +7,7 @@ export interface RestoreProgress extends TransferProgress {
 }
 
 export interface RestoreOptions {
-  /** Leaves out the documents that cannot be downloaded or verified, instead of stopping. */
+  /** Omits the documents that cannot be downloaded or verified, instead of stopping. */
   shouldSkipUnavailableDocuments?: boolean;
   /** The user accepts that the restore cannot be undone if the backup before it fails. */
   canProceedWithoutBackup?: boolean;
@@ -15,7 +15,7 @@ export interface RestoreOptions {
   onProgress?(progress: RestoreProgress): void;
 }
 
-/** Every progress report is also the point at which a canceled restore stops. */
+/** Throws `RestoreError` with the code `canceled` when `signal` is aborted. */
 export function reportProgressOrCancel(
   { signal, onProgress }: RestoreOptions,
   progress: RestoreProgress,

@@ -47,7 +47,7 @@ it('does not offer a replaced profile photo', async () => {
 it.each([
   ['live', 0],
   ['soft-deleted', 1],
-])('brings back a whole profile that the point holds %s', async (_title, pointIndex) => {
+])('recovers a whole profile that the point holds %s', async (_title, pointIndex) => {
   const phone = await createFamilyPhone();
   await phone.vault.profiles.saveProfile(
     buildProfile({ id: phone.profileId, photo: buildDocument('photo') }),
@@ -67,7 +67,7 @@ it.each([
   expect(await readVaultContents(phone)).toEqual(expectedContents);
 });
 
-it('brings back the missing profile of a record, but not its other records', async () => {
+it('recovers the missing profile of a record, but not its other records', async () => {
   const phone = await createFamilyPhone();
   await addRecord(phone);
   await phone.vault.deletions.deleteProfile(phone.profileId);
@@ -79,7 +79,7 @@ it('brings back the missing profile of a record, but not its other records', asy
   ]);
 });
 
-it('leaves out a record that was deleted before its profile', async () => {
+it('omits a record that was deleted before its profile', async () => {
   const phone = await createFamilyPhone();
   await phone.vault.deletions.deleteRecord(phone.recordId);
   advanceDays(1);
@@ -116,7 +116,7 @@ it('keeps an edit that only the soft-deleted row holds', async () => {
   expect(await readVaultContents(phone)).toEqual(expectedContents);
 });
 
-it('brings back a soft-deleted profile with a record that was added after the point', async () => {
+it('recovers a soft-deleted profile with a record that was added after the point', async () => {
   const phone = await createFamilyPhone();
   const pointId = await createPoint(phone);
   await addRecord(phone, { typeCode: 'allergy', values: { allergen: 'Peanuts' } });
@@ -171,7 +171,7 @@ it('changes nothing when a file of the item is damaged', async () => {
   expect(await countRecords(phone)).toBe(0);
 });
 
-it('brings back a record without its damaged file on request', async () => {
+it('recovers a record without its damaged file on request', async () => {
   const phone = await createFamilyPhone();
   await phone.vault.deletions.deleteRecord(phone.recordId);
   const pointId = await createPoint(phone);

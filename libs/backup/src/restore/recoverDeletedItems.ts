@@ -3,7 +3,7 @@ import type { OpenedPoint } from './openPoint';
 import { reportProgressOrCancel, type RestoreOptions } from './RestoreOptions';
 import { stageDocuments } from './stageDocuments';
 
-/** Brings back the items with their files, revisions and missing parents. Nothing else changes. */
+/** Recovers the items with their files, revisions and missing parents. Nothing else changes. */
 export async function recoverDeletedItems(
   context: BackupContext,
   point: OpenedPoint,

@@ -6,7 +6,7 @@ import { countBy, uniqBy } from 'es-toolkit';
 import type { BackupContext } from '../BackupContext';
 import { CorruptFileError } from '../format/CorruptFileError';
 import { downloadContent } from './downloadContent';
-import { markCorrupt } from './markCorrupt';
+import { markPointCorrupt } from './markPointCorrupt';
 import type { OpenedPoint } from './openPoint';
 import {
   RestoreError,
@@ -29,7 +29,7 @@ async function stageDocument(
     return null;
   } catch (error) {
     if (error instanceof CorruptFileError) {
-      await markCorrupt(context, point.id, error);
+      await markPointCorrupt(context, point.id, error);
       return 'corrupt';
     }
     if (!isDeviceError(error, 'notFound')) throw error;
@@ -53,8 +53,8 @@ function describeUnavailableDocuments(
   });
 }
 
-/** Progress counts what a point's `documentCount` counts, so that the two numbers agree. */
-function listShownDocuments(
+/** The documents that a point's `documentCount` includes, so the progress total equals it. */
+function listVisibleDocuments(
   { profiles }: SnapshotRows,
   documents: readonly VaultDocument[],
 ): VaultDocument[] {
@@ -77,16 +77,16 @@ export async function stageDocuments(
   const stagingArea = await context.vault.restores.openStagingArea();
 
   const distinctDocuments = uniqBy(documents, (document) => document.sha256);
-  const shownDocuments = listShownDocuments(point.rows, documents);
-  const shownCountsBySha256 = countBy(shownDocuments, (document) => document.sha256);
-  const totalCount = shownDocuments.length;
+  const visibleDocuments = listVisibleDocuments(point.rows, documents);
+  const visibleCountsBySha256 = countBy(visibleDocuments, (document) => document.sha256);
+  const totalCount = visibleDocuments.length;
   const reasonsBySha256 = new Map<string, UnavailabilityReason>();
   let completedCount = 0;
   reportProgressOrCancel(options, { step: 'downloadingDocuments', completedCount, totalCount });
   await context.drive.runTransfers(distinctDocuments, async (document) => {
     const reason = await stageDocument(context, point, stagingArea, document);
     if (reason) reasonsBySha256.set(document.sha256, reason);
-    completedCount += shownCountsBySha256[document.sha256] ?? 0;
+    completedCount += visibleCountsBySha256[document.sha256] ?? 0;
     reportProgressOrCancel(options, { step: 'downloadingDocuments', completedCount, totalCount });
   });
 

@@ -9,7 +9,7 @@ import { DriveClient } from '../drive/DriveClient';
 import { CorruptFileError } from '../format/CorruptFileError';
 import { createKeyManager, type KeyManager } from '../keys/createKeyManager';
 import { logFailure } from '../logFailure';
-import { markCorrupt } from '../restore/markCorrupt';
+import { markPointCorrupt } from '../restore/markPointCorrupt';
 import { openPoint } from '../restore/openPoint';
 import { recoverDeletedItems } from '../restore/recoverDeletedItems';
 import { RestoreError, toRestoreFailure } from '../restore/RestoreFailure';
@@ -23,7 +23,7 @@ import { runBackup, type RunOptions } from './runBackup';
 
 const HEADER_REFRESH_INTERVAL_MS = 300;
 
-/** What a point holds and the vault no longer shows. */
+/** The items of a point that are soft-deleted in the vault or absent from it. */
 export interface DeletedItems {
   items: RecoverableItem[];
   /** Rejects with `RestoreError`. */
@@ -163,7 +163,7 @@ export class BackupService {
         return await operation();
       } catch (cause) {
         const failure = toRestoreFailure(cause);
-        if (cause instanceof CorruptFileError) await markCorrupt(this.context, pointId, cause);
+        if (cause instanceof CorruptFileError) await markPointCorrupt(this.context, pointId, cause);
         if (failure.code !== 'canceled') await logFailure(this.context.vault, 'restore', cause);
         throw new RestoreError(failure, { cause });
       } finally {

@@ -25,7 +25,7 @@ export type BackupPhase =
 
 /** The part of the status that is read from the vault and the latest listing. */
 export interface StoredStatus {
-  /** How far the vault's current state is on its way to the drive. */
+  /** The phase that is derived from stored state, without the running or failed backup. */
   storedPhase: Exclude<BackupPhase, 'backingUp' | 'paused'>;
   /** The time of the newest point that is uploaded. */
   lastBackupAt: Timestamp | null;

@@ -20,3 +20,9 @@ export const profileSchema = z.object({
 
 export type Profile = z.infer<typeof profileSchema>;
 export type ProfileKind = Profile['kind'];
+
+export const PROFILE_KIND_LABELS = {
+  person: 'Person',
+  pet: 'Pet',
+  home: 'Home',
+} satisfies Record<ProfileKind, string>;

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { assertNotAborted, type PdfJob } from './PdfJob';
 
 /** The native converter has one web view, and the conversion of a canceled job still runs in it. */
-const runExclusively = pLimit(1);
+const runExclusive = pLimit(1);
 
 /** The empty password opens a PDF that has only an owner password. */
 export function parsePdf(bytes: Uint8Array): Promise<PDFDocument> {
@@ -16,7 +16,7 @@ export function parsePdf(bytes: Uint8Array): Promise<PDFDocument> {
 }
 
 export async function convertHtml(job: PdfJob, html: string): Promise<PDFDocument> {
-  const bytes = await runExclusively(() => {
+  const bytes = await runExclusive(() => {
     assertNotAborted(job);
     return job.services.htmlToPdfConverter.convertHtml(html, job.layout);
   });

@@ -2,18 +2,18 @@ import { updateSearchIndex } from '../search/updateSearchIndex';
 import { selectVaultRows } from '../snapshot/selectVaultRows';
 import { VaultOpenError } from '../VaultOpenError';
 import type { Database } from './Database';
-import { createEntityTables } from './migrations/001-entities';
-import { createSearchTables } from './migrations/002-search';
-import { createBackupTables } from './migrations/003-backup';
+import { CREATE_ENTITY_TABLES } from './migrations/001-entities';
+import { CREATE_SEARCH_TABLES } from './migrations/002-search';
+import { CREATE_BACKUP_TABLES } from './migrations/003-backup';
 
 /** Migration N takes `user_version` from N - 1 to N. A released migration is never edited. */
 const MIGRATIONS: readonly (readonly string[])[] = [
-  createEntityTables,
-  createSearchTables,
-  createBackupTables,
+  CREATE_ENTITY_TABLES,
+  CREATE_SEARCH_TABLES,
+  CREATE_BACKUP_TABLES,
 ];
 
-export const SCHEMA_VERSION = MIGRATIONS.length;
+const SCHEMA_VERSION = MIGRATIONS.length;
 
 export async function migrateSchema(database: Database): Promise<void> {
   await database.runTransaction(async (connection) => {

@@ -13,7 +13,7 @@ export async function writeRows(connection: Connection, rows: Partial<VaultRows>
   await updateSearchIndex(connection, rows);
 }
 
-/** Removes rows for good, unlike a soft delete. */
+/** Removes rows permanently, unlike a soft delete. */
 export async function removeRows(
   connection: Connection,
   tableName: TableName,

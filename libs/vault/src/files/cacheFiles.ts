@@ -1,6 +1,6 @@
 import type { FileServices } from './EncryptedDirectory';
 
-/** At 4 UTF-8 bytes a character, this stays within the file systems' limit of 255 bytes. */
+/** At 4 UTF-8 bytes per character, this stays within the file systems' limit of 255 bytes. */
 const MAX_FILE_NAME_LENGTH = 60;
 const UNSAFE_CHARACTER_PATTERN = /[\p{Cc}"#%*/:<>?\\|]|^\.+/gu;
 
@@ -10,7 +10,7 @@ export interface CacheFile {
   deleteFile(): Promise<void>;
 }
 
-/** A long name loses its middle, which keeps the extension. */
+/** Truncates a long `fileName` in the middle, which keeps the extension. */
 export function toSafeFileName(fileName: string): string {
   const characters = Array.from(fileName.replace(UNSAFE_CHARACTER_PATTERN, '-'));
   const excessLength = characters.length - MAX_FILE_NAME_LENGTH;

@@ -5,7 +5,7 @@ import { createCacheFile } from './cacheFiles';
 
 const THUMBNAIL_OPTIONS = { maxEdgeLength: 720, jpegQuality: 70 };
 
-export type ThumbnailServices = Pick<
+type ThumbnailServices = Pick<
   DeviceServices,
   'crypto' | 'fileSystem' | 'imageResizer' | 'pdfPageRenderer'
 >;

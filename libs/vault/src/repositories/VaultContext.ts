@@ -8,7 +8,7 @@ export type VaultServices = Pick<
   'crypto' | 'deviceKeyStore' | 'fileSystem' | 'imageResizer' | 'pdfPageRenderer' | 'sqlDatabase'
 >;
 
-/** What every repository is built from. */
+/** The dependencies of every repository. */
 export interface VaultContext {
   services: VaultServices;
   database: Database;

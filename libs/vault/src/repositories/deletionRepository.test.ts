@@ -1,7 +1,7 @@
 import { buildDocument, buildEvent, buildRecord } from '@hearthfile/test/builders';
 import { createTestVault } from '@hearthfile/test/createTestVault';
 
-async function createFilledVault() {
+async function createSeededVault() {
   const { vault, profileId } = await createTestVault();
   const record = await vault.records.saveRecord(
     buildRecord(profileId, { expiresOn: '2099-01-29', attachments: [buildDocument('passport')] }),
@@ -23,7 +23,7 @@ async function countItems(vault, profileId) {
 }
 
 it('deletes everything of a profile with it', async () => {
-  const { vault, profileId } = await createFilledVault();
+  const { vault, profileId } = await createSeededVault();
 
   await vault.deletions.deleteProfile(profileId);
 
@@ -36,8 +36,8 @@ it('deletes everything of a profile with it', async () => {
   });
 });
 
-it('brings everything of a profile back on undo', async () => {
-  const { vault, profileId } = await createFilledVault();
+it('restores everything of a profile on undo', async () => {
+  const { vault, profileId } = await createSeededVault();
   const deletion = await vault.deletions.deleteProfile(profileId);
 
   await deletion.undoDeletion();
@@ -52,7 +52,7 @@ it('brings everything of a profile back on undo', async () => {
 });
 
 it('does not undo an earlier deletion with a later one', async () => {
-  const { vault, profileId, record } = await createFilledVault();
+  const { vault, profileId, record } = await createSeededVault();
   await vault.deletions.deleteRecord(record.id);
   const deletion = await vault.deletions.deleteProfile(profileId);
 
@@ -62,7 +62,7 @@ it('does not undo an earlier deletion with a later one', async () => {
 });
 
 it('deletes the documents of an event with it', async () => {
-  const { vault, profileId, record, event } = await createFilledVault();
+  const { vault, profileId, record, event } = await createSeededVault();
 
   await vault.deletions.deleteEvent(event.id);
 

@@ -16,11 +16,11 @@ import type { VaultContext } from './VaultContext';
 type DeletableRows = Partial<Pick<VaultRows, SoftDeleteTableName>>;
 
 export interface Deletion {
-  /** Brings back exactly the rows of this deletion. Rejects once a backup has purged them. */
+  /** Restores exactly the rows of this deletion. Rejects once a backup has purged them. */
   undoDeletion(): Promise<void>;
 }
 
-/** Soft deletes. Each takes the item's children with it. */
+/** Soft deletes. Each cascades to the item's children. */
 export interface DeletionRepository {
   deleteProfile(profileId: string): Promise<Deletion>;
   deleteRecord(recordId: string): Promise<Deletion>;

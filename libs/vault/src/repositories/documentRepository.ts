@@ -37,7 +37,7 @@ export interface DocumentRepository {
     profileId: string | null,
     page: { offset: number; limit: number },
   ): Promise<DocumentSummary[]>;
-  /** Counts as `listDocuments` lists. */
+  /** The number of documents in `listDocuments` for all profiles. */
   countDocuments(): Promise<number>;
   /** Resolves null for a deleted document. */
   getDocument(documentId: string): Promise<DocumentSummary | null>;

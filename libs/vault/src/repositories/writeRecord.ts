@@ -51,7 +51,7 @@ async function planRevisions(
   ];
 }
 
-/** Replaces the record's reminder, which also brings back a dismissed one. */
+/** Replaces the record's reminder, which also reactivates a dismissed one. */
 async function resetReminder(
   connection: Connection,
   crypto: Crypto,

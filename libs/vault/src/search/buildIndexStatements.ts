@@ -28,7 +28,7 @@ interface IndexRows {
   trigramRow: string[];
 }
 
-/** Sets each group of digits off with hyphens, which makes one word of "XQH 123 456789". */
+/** Delimits each group of digits with hyphens, which makes one word of "XQH 123 456789". */
 function hyphenateText(text: string): string {
   return normalizeText(text).replace(DIGIT_GROUP_PATTERN, '-$1-');
 }

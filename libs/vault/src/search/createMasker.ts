@@ -42,10 +42,10 @@ function getPrefix(canonicalText: string, index = 0): string {
 export function findIdentifierRanges(text: string): MaskedRange[] {
   return Array.from(text.matchAll(NUMBER_PATTERN))
     .filter(([number]) => IDENTIFIER_PATTERN.test(number.replace(DATE_OR_PHONE_PATTERN, '')))
-    .map(({ 0: number, index }) => ({
-      start: index,
-      end: index + number.length,
-      mask: maskValue(UNRECORDED_IDENTIFIER, number),
+    .map((match) => ({
+      start: match.index,
+      end: match.index + match[0].length,
+      mask: maskValue(UNRECORDED_IDENTIFIER, match[0]),
     }));
 }
 

@@ -15,17 +15,12 @@ import {
   joinDetails,
   listFilledFields,
   type Profile,
-  type ProfileKind,
+  PROFILE_KIND_LABELS,
   type VaultDocument,
   type VaultRecord,
 } from '@hearthfile/domain';
 
 import type { VaultRows } from '../database/tables';
-
-const PROFILE_KIND_LABELS = { person: 'Person', pet: 'Pet', home: 'Home' } satisfies Record<
-  ProfileKind,
-  string
->;
 
 /** What a search result opens. */
 export type SearchTarget = { id: string; profileId: string } & (

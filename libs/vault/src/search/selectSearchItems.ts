@@ -11,7 +11,7 @@ const SELECT_DOCUMENTS = `
   SELECT documents.*, typeCode FROM documents LEFT JOIN records ON records.id = recordId
   WHERE documents.id IN (SELECT value FROM json_each(?))`;
 
-/** Every picture from the camera is named "Photo.jpg", so the record's type tells them apart. */
+/** Every picture from the camera is named "Photo.jpg", so the record's type distinguishes them. */
 function qualifyPhotoName({ typeCode, ...document }: AttachedDocument): VaultDocument {
   if (!typeCode || document.mime !== 'image/jpeg') return document;
   const { label } = getRecordType(typeCode);

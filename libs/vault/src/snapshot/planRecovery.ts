@@ -7,7 +7,7 @@ import type { SnapshotRows } from './snapshotRows';
 
 type ItemTree = ReadonlyMap<string, VaultItem>;
 
-/** `itemIds`, and the children that return with them. */
+/** `itemIds`, and the children that are recovered with them. */
 function expandSelection(
   items: readonly RecoverableItem[],
   itemIds: Iterable<string>,
@@ -19,7 +19,7 @@ function expandSelection(
   return selectedIds;
 }
 
-/** The selected items, their ancestors and their profiles' photos, unless the vault shows them. */
+/** The selected items, their ancestors and their profiles' photos, unless they are live in the vault. */
 function collectMissingItems(
   tree: ItemTree,
   storedTree: ItemTree,
@@ -49,7 +49,7 @@ function planDocuments(tree: ItemTree, items: readonly VaultItem[]): VaultDocume
     });
 }
 
-/** The recovered events, and each shown event that lacks the id of a recovered document. */
+/** The recovered events, and each live event that lacks the id of a recovered document. */
 function planEvents(tree: ItemTree, items: readonly VaultItem[]): HistoryEvent[] {
   return [...tree.values()]
     .filter((item) => item.kind === 'historyEvent')

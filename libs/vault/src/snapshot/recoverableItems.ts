@@ -11,24 +11,24 @@ export type RecoverableItem = VaultItem & {
   isRecoveredWithParent: boolean;
 };
 
-/** The items of `pointRows` that `storedRows` does not show. A parent precedes its children. */
+/** The items of `pointRows` that are not live in `storedRows`. A parent precedes its children. */
 export function listRecoverableItems(
   pointRows: SnapshotRows,
   storedRows: SnapshotRows,
 ): RecoverableItem[] {
   const pointTree = buildItemTree(pointRows);
   const storedTree = buildItemTree(storedRows);
-  const isShown = ({ row }: VaultItem): boolean => storedTree.get(row.id)?.row.deletedAt === null;
+  const isLive = ({ row }: VaultItem): boolean => storedTree.get(row.id)?.row.deletedAt === null;
 
   return [...pointTree.values()].flatMap((item) => {
     const profileId = item.kind === 'profile' ? item.row.id : item.row.profileId;
     const profile = pointRows.profiles.find(({ id }) => id === profileId);
     const parent = findParent(pointTree, item) ?? null;
     const isProfilePhoto = item.kind === 'document' && !parent;
-    if (!profile || isProfilePhoto || isShown(item)) return [];
+    if (!profile || isProfilePhoto || isLive(item)) return [];
 
     const isRecoveredWithParent =
-      parent !== null && !isShown(parent) && parent.row.deletedAt === item.row.deletedAt;
+      parent !== null && !isLive(parent) && parent.row.deletedAt === item.row.deletedAt;
     return [{ ...item, profile, parent, isRecoveredWithParent }];
   });
 }

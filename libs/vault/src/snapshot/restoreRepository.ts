@@ -18,7 +18,7 @@ export interface StagingArea {
   stageFile(sha256: string, bytes: Uint8Array): Promise<void>;
 }
 
-/** Files wait in a staging directory, so the vault changes only in the final transaction. */
+/** Files are written to a staging directory, so the vault changes only in the final transaction. */
 export interface RestoreRepository {
   openStagingArea(): Promise<StagingArea>;
   /** Deletes staged files, and stored files that no row references. */
@@ -28,7 +28,7 @@ export interface RestoreRepository {
    * With `isBackupRequired`, rejects if the vault has a change that no restore point holds.
    */
   replaceRows(rows: SnapshotRows, options: { isBackupRequired: boolean }): Promise<void>;
-  /** What `pointRows` holds, soft-deleted or not, and the vault does not show. */
+  /** The items of `pointRows`, soft-deleted or not, that are not live in the vault. */
   listRecoverableItems(pointRows: SnapshotRows): Promise<RecoverableItem[]>;
   /** The rows that `recoverItems` would write. */
   planRecovery(pointRows: SnapshotRows, itemIds: readonly string[]): Promise<SnapshotRows>;

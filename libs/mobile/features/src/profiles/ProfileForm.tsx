@@ -1,5 +1,11 @@
-import { getToday, type Profile, type ProfileKind } from '@hearthfile/domain';
-import { DateField, type Option, SegmentedControl, TextField } from '@hearthfile/ui';
+import {
+  getToday,
+  type Profile,
+  PROFILE_KIND_LABELS,
+  PROFILE_KINDS,
+  type ProfileKind,
+} from '@hearthfile/domain';
+import { DateField, SegmentedControl, TextField } from '@hearthfile/ui';
 import type { ProfileInput } from '@hearthfile/vault';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
@@ -11,11 +17,10 @@ import { PhotoField } from './PhotoField';
 import { profileFormSchema, toProfileFormInputs } from './profileFormSchema';
 import { SpeciesField } from './SpeciesField';
 
-const KIND_OPTIONS: Option<ProfileKind>[] = [
-  { value: 'person', label: 'Person' },
-  { value: 'pet', label: 'Pet' },
-  { value: 'home', label: 'Home' },
-];
+const KIND_OPTIONS = PROFILE_KINDS.map((kind) => ({
+  value: kind,
+  label: PROFILE_KIND_LABELS[kind],
+}));
 
 interface ProfileFormProps {
   /** A stored profile, or what is known of a new one. */

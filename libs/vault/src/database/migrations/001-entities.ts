@@ -1,5 +1,5 @@
 /** Columns are named like the entity properties that they store. */
-export const createEntityTables = [
+export const CREATE_ENTITY_TABLES = [
   `CREATE TABLE profiles (
     id TEXT PRIMARY KEY,
     kind TEXT NOT NULL,

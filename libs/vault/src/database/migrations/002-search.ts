@@ -1,5 +1,5 @@
 /** Everything here is derived from the entity tables, so no backup contains it. */
-export const createSearchTables = [
+export const CREATE_SEARCH_TABLES = [
   `CREATE TABLE searchEntries (
     entryId INTEGER PRIMARY KEY,
     entityId TEXT NOT NULL UNIQUE,

@@ -1,5 +1,5 @@
 /** Snapshots omit these tables, and a restore does not replace them. */
-export const createBackupTables = [
+export const CREATE_BACKUP_TABLES = [
   // `changeCount` counts writes since the last restore point. `sha256` is null while it is stale.
   `CREATE TABLE shards (
     prefix TEXT PRIMARY KEY,

@@ -8,7 +8,7 @@ import { getInstallationId } from '../format/fileNames';
  * Marks the point corrupt. A listing cannot reveal a corrupt file of the right size, so this also
  * records the file, and the next backup uploads it again if the vault still needs it.
  */
-export async function markCorrupt(
+export async function markPointCorrupt(
   { vault }: BackupContext,
   pointId: string,
   { fileNames }: CorruptFileError,
