@@ -10,14 +10,17 @@ for (const { name, showScene } of loadScenes()) {
 
     for (const colorScheme of COLOR_SCHEMES) {
       await setColorScheme(page, colorScheme);
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      const findings = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) =>
-          nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
-        );
+      // A toast can be fading out during a scan, which lowers its contrast for 150 ms.
+      await expect(async () => {
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+        const findings = violations
+          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+          .flatMap(({ id, nodes }) =>
+            nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
+          );
 
-      expect(findings, `colorScheme ${colorScheme}`).toEqual([]);
+        expect(findings, `colorScheme ${colorScheme}`).toEqual([]);
+      }).toPass({ timeout: 60_000 });
     }
   });
 }

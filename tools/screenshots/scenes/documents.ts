@@ -19,7 +19,11 @@ export const scenes: Scenes = {
   },
 
   image: createSampleScene(['Document vault', 'Passport'], 'Open record'),
-  pdf: createSampleScene(['Document vault', 'Hospital stay'], 'Open event'),
+
+  pdf: async (context) => {
+    await createSampleScene(['Document vault', 'Hospital stay'], 'Open event')(context);
+    await context.page.locator('canvas').first().waitFor();
+  },
 
   damaged: async (context) => {
     context.phone.failCalls(

@@ -17,7 +17,7 @@ async function openNewProfile({ page, phone }: SceneContext): Promise<void> {
 }
 
 export const scenes: Scenes = {
-  home: createSampleScene([], 'Biscuit'),
+  home: createSampleScene([], 'Backed up'),
 
   'home-empty': async ({ page, phone }) => {
     await phone.launchAndUnlockApp();

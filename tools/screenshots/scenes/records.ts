@@ -29,7 +29,12 @@ export const scenes: Scenes = {
 
   editor: createSampleScene([...PASSPORT_BUTTON_NAMES, 'Edit'], 'Required'),
   'lead-time': createSampleScene([...PASSPORT_BUTTON_NAMES, 'Remind me'], 'Days before'),
-  detail: createSampleScene(PASSPORT_BUTTON_NAMES, 'Expires in 20 days'),
+
+  detail: async (context) => {
+    await createSampleScene(PASSPORT_BUTTON_NAMES, 'Expires in 20 days')(context);
+    await context.page.locator('img').waitFor({ state: 'attached' });
+  },
+
   'detail-medication': createSampleScene(['Rosa', 'Medical', 'Apixaban'], 'Details'),
   'detail-contact': createSampleScene(['Maya', 'Medical', 'Elena'], 'Details'),
   'change-history': createSampleScene(

@@ -1,4 +1,5 @@
 import type { SampleFileName } from '@hearthfile/dev/samples/sampleFileNames';
+import { DeviceError } from '@hearthfile/device';
 import {
   getControl,
   selectTab,
@@ -35,6 +36,14 @@ export const scenes: Scenes = {
   'camera-denied': async (context) => {
     context.phone.controls.isCameraDenied = true;
     await createScanScene(LICENSE_FILE_NAME, [], 'Open settings')(context);
+  },
+
+  refused: async (context) => {
+    context.phone.failCalls(
+      'imageResizer.resizeImage',
+      new DeviceError('unsupportedFile', 'Truncated JPEG'),
+    );
+    await createScanScene(LICENSE_FILE_NAME, [], 'Couldn’t add that')(context);
   },
 
   reading: async (context) => {

@@ -8,6 +8,7 @@ import { AppRuntimeProvider } from './app/AppRuntime';
 import { AppThemeProvider } from './app/AppThemeProvider';
 import { VaultProvider } from './app/VaultProvider';
 import { BackupProvider } from './backup/BackupProvider';
+import { ImportErrorHost } from './documents/ImportErrorHost';
 import { LockGate } from './lock/LockGate';
 import { RootNavigator } from './navigation/RootNavigator';
 import { NotificationSyncRunner } from './reminders/NotificationSyncRunner';
@@ -43,7 +44,9 @@ function UnlockedApp(): ReactNode {
         <NotificationSyncRunner />
         <BackupProvider>
           <SheetHost>
-            <RootNavigator />
+            <ImportErrorHost>
+              <RootNavigator />
+            </ImportErrorHost>
           </SheetHost>
         </BackupProvider>
       </VaultProvider>

@@ -3,7 +3,7 @@ import { type ImportedFile, importFile } from '@hearthfile/scanning';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../app/AppRuntime';
-import { useShowImportError } from './useShowImportError';
+import { useShowImportError } from './ImportErrorHost';
 
 interface ImportProgress {
   fraction: number;

@@ -3,7 +3,7 @@ import type { Action } from '@hearthfile/ui';
 
 import { useServices } from '../app/AppRuntime';
 import { buildSourceActions } from './buildSourceActions';
-import { useShowImportError } from './useShowImportError';
+import { useShowImportError } from './ImportErrorHost';
 
 const MAX_PICKED_FILE_COUNT = 10;
 

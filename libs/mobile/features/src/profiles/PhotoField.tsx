@@ -9,7 +9,7 @@ import { type ReactNode, useState } from 'react';
 import { useServices } from '../app/AppRuntime';
 import { buildSourceActions } from '../documents/buildSourceActions';
 import { useImageUri } from '../documents/useImageUri';
-import { useShowImportError } from '../documents/useShowImportError';
+import { useShowImportError } from '../documents/ImportErrorHost';
 import { useFormField } from '../shared/useFormField';
 
 export function PhotoField({ kind }: { kind: ProfileKind }): ReactNode {
