@@ -10,7 +10,7 @@ const TYPICAL_CHARACTER_SIZE_PX = 22;
 const MAX_CHARACTER_SIZE_PX = 90;
 const MAX_CHARACTER_COUNT = 2000;
 
-export interface TextMetrics {
+interface TextMetrics {
   /** Clockwise, from -90 to 90. Text that is upside down has the same angle as upright text. */
   angleDegrees: number;
   /** The median, in pixels. */

@@ -5,7 +5,7 @@ export interface ColorPair {
   background: string;
 }
 
-export interface Tint extends Record<ColorScheme, ColorPair> {
+interface Tint extends Record<ColorScheme, ColorPair> {
   gradient: readonly [start: string, end: string];
 }
 

@@ -38,7 +38,7 @@ export { Section, SectionHeader } from './lists/Section';
 export { SwitchRow } from './lists/SwitchRow';
 export { TouchableCard } from './lists/TouchableCard';
 export * from './native/NativeViews';
-export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
+export { ActionSheet } from './overlays/ActionSheet';
 export { ConfirmationSheet } from './overlays/ConfirmationSheet';
 export { Coverable } from './overlays/Coverable';
 export { FullScreenOverlay } from './overlays/FullScreenOverlay';

@@ -3,7 +3,7 @@ import type { FieldValues } from '@hearthfile/domain';
 import { toComparableText } from '../extraction/values/parseIdentifier';
 
 /** `partial` when one value contains the other, and `unknown` when either is empty. */
-export type FieldComparison = 'equal' | 'partial' | 'different' | 'unknown';
+type FieldComparison = 'equal' | 'partial' | 'different' | 'unknown';
 
 /** Compares one field of two records, ignoring case, diacritics, spacing and punctuation. */
 export function compareField(

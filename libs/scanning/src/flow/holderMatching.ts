@@ -6,7 +6,7 @@ import type { Extraction } from '../extraction/types';
 type Holder = Pick<Extraction, 'holderName' | 'holderBirthDate'>;
 type ProfileIdentity = Pick<Profile, 'id' | 'kind' | 'name' | 'birthDate'>;
 
-export interface ProfileMatch {
+interface ProfileMatch {
   profileId: string;
   isNameMatch: boolean;
   isBirthDateMatch: boolean;

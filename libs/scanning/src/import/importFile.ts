@@ -12,7 +12,7 @@ const STORED_IMAGE_OPTIONS: ResizeOptions = { maxEdgeLength: 2400, jpegQuality: 
 export type ImportServices = ImageServices &
   Pick<DeviceServices, 'barcodeReader' | 'pdfPageRenderer' | 'textRecognizer'>;
 
-export interface ImportOptions {
+interface ImportOptions {
   /** After an abort, the import finishes its current step and rejects with an `AbortError`. */
   signal?: AbortSignal;
   /** `fraction` rises from 0 to 1. */

@@ -39,6 +39,10 @@ const SELECT_SUBSTRING_MATCHES = `
   WHERE ?2 = '' OR +trigramIndex.rowid IN (SELECT rowid FROM wordIndex(?2))
   ORDER BY trigramIndex.rowid DESC LIMIT ?3`;
 
+function isSentence(terms: readonly SearchTerm[]): boolean {
+  return terms.length > MAX_RANKED_TERM_COUNT;
+}
+
 function buildWordExpression(terms: readonly SearchTerm[], isWholeWord = false): string {
   const termExpressions = terms.map(({ tokens, isShort }) => {
     // A short compound is too unspecific: "0.5" would find every "05".
@@ -83,7 +87,7 @@ async function listWordTiers(
   const nameTier = { columns: 'profileName' };
   const nameMatches = await connection.execute(buildWordStatement(terms, nameTier, 1));
   if (nameMatches.length > 0) return [...WORD_TIERS, nameTier];
-  const tiers = terms.length > MAX_RANKED_TERM_COUNT ? [SENTENCE_TIER] : WORD_TIERS;
+  const tiers = isSentence(terms) ? [SENTENCE_TIER] : WORD_TIERS;
   return tiers.map((tier) => ({ ...tier, columns: `profileName ${tier.columns}` }));
 }
 
@@ -99,6 +103,8 @@ export async function rankEntities(
     ...buildSubstringStatements(terms, limit),
   ];
 
+  // The trigram query of a sentence is slow, so it runs only if no entity has the whole words.
+  const sufficientCount = isSentence(terms) ? 1 : limit;
   let entityIds: string[] = [];
   for (const statement of statements) {
     const rows = await connection.execute(statement);
@@ -106,7 +112,7 @@ export async function rankEntities(
       entityIds,
       rows.map((row) => String(row.entityId)),
     );
-    if (entityIds.length >= limit) break;
+    if (entityIds.length >= sufficientCount) break;
   }
   return entityIds.slice(0, limit);
 }

@@ -6,7 +6,7 @@ import { Card } from '../lists/Card';
 import { Row } from '../lists/Row';
 import { Sheet, type SheetProps } from './Sheet';
 
-export interface SheetAction extends Action {
+interface SheetAction extends Action {
   isDestructive?: boolean;
 }
 

@@ -9,7 +9,7 @@ import { Button } from '../controls/Button';
 import { createStyles } from '../theme/createStyles';
 import type { PaletteName } from '../theme/theme';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon?: LucideIcon;
   palette?: PaletteName;
   /** Drawn instead of an icon. */

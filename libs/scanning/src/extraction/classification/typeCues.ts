@@ -2,7 +2,7 @@ import { HEALTH_INSURERS } from '../kinds/inferInsurer';
 import { HUMAN_VACCINE_NAMES, PET_VACCINE_NAMES } from '../kinds/vaccineNames';
 
 /** Both lists are comma-separated. */
-export interface TypeCues {
+interface TypeCues {
   /** What such a document calls itself. One in a heading is enough. */
   titles?: string;
   /** Terms that are typical of it. Several are needed. */

@@ -14,7 +14,7 @@ const HEADER_PATTERN =
   /(?:ANSI ?|AAMVA)\d{8,12}(DL|ID|EN).{0,80}?(?:\1(?=D[A-D][A-Z]|\s)|(?=D[A-D][A-Z]))/s;
 const PLACEHOLDER_PATTERN = /^(none|unavl|unavail)$/i;
 
-export interface LicenseBarcode {
+interface LicenseBarcode {
   typeCode: 'driversLicense' | 'identityCard';
   readings: Readings;
 }
