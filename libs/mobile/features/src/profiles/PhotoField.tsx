@@ -8,8 +8,8 @@ import { type ReactNode, useState } from 'react';
 
 import { useServices } from '../app/AppRuntime';
 import { buildSourceActions } from '../documents/buildSourceActions';
-import { useImageUri } from '../documents/useImageUri';
 import { useShowImportError } from '../documents/ImportErrorHost';
+import { useImageUri } from '../documents/useImageUri';
 import { useFormField } from '../shared/useFormField';
 
 export function PhotoField({ kind }: { kind: ProfileKind }): ReactNode {

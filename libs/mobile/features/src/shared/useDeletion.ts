@@ -12,14 +12,12 @@ export function useDeletion(
   const showToast = useShowToast();
 
   function undoDeletion(deletion: Deletion): void {
-    deletion
-      .undoDeletion()
-      .catch(() =>
-        showToast({
-          isError: true,
-          message: 'Couldn’t undo. Bring it back from a restore point in Settings.',
-        }),
-      );
+    deletion.undoDeletion().catch(() =>
+      showToast({
+        isError: true,
+        message: 'Couldn’t undo. Bring it back from a restore point in Settings.',
+      }),
+    );
   }
 
   return useVaultMutation(deleteItem, (deletion) => {
