@@ -39,6 +39,8 @@ const cleanupCallbacks: (() => Promise<void>)[] = [];
 // Not `afterEach`: that hook could run before Testing Library has unmounted the app.
 afterAll(async () => {
   for (const cleanUp of cleanupCallbacks) await cleanUp();
+  // libsql frees connections in finalizers. Left until exit, they exceed Jest's 500 ms for a worker.
+  globalThis.gc?.();
 });
 
 /** A fresh install over the dev stand-ins, in a temporary directory. */
