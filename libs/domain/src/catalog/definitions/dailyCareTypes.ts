@@ -1,3 +1,4 @@
+import { COMMON_FIELDS } from '../commonFields';
 import { defineDueDate } from '../expiryBuilders';
 import {
   defineChoice,
@@ -7,7 +8,6 @@ import {
   YES_NO,
   YES_NO_UNKNOWN,
 } from '../fieldBuilders';
-import { SHARED_FIELDS } from '../sharedFields';
 import type { RecordType } from '../types';
 
 export const DAILY_CARE_TYPES: readonly RecordType[] = [
@@ -22,9 +22,9 @@ export const DAILY_CARE_TYPES: readonly RecordType[] = [
     fields: [
       requireField(defineText('scenario', 'Situation')),
       requireField(defineMultiline('steps', 'What to do'), 'Enter what to do'),
-      SHARED_FIELDS.warningSigns,
+      COMMON_FIELDS.warningSigns,
       defineMultiline('emergencyCallCriteria', 'When to call for emergency help'),
-      SHARED_FIELDS.actionsToAvoid,
+      COMMON_FIELDS.actionsToAvoid,
       defineText('supplyLocation', 'Where supplies are kept'),
       defineText('approvedBy', 'Approved by'),
     ],
@@ -41,7 +41,7 @@ export const DAILY_CARE_TYPES: readonly RecordType[] = [
     appliesTo: ['person'],
     keywords: ['baseline', 'usual'],
     fields: [
-      requireField(SHARED_FIELDS.assessmentDate),
+      requireField(COMMON_FIELDS.assessmentDate),
       defineMultiline('cognition', 'Memory and thinking'),
       defineText('speech', 'Speech'),
       defineText('mobility', 'Getting around'),
@@ -113,9 +113,9 @@ export const DAILY_CARE_TYPES: readonly RecordType[] = [
     keywords: ['calming', 'anxiety', 'meltdown', 'triggers'],
     fields: [
       requireField(defineText('trigger', 'What upsets me'), 'Enter what upsets them'),
-      requireField(SHARED_FIELDS.calmingTechniques, 'Enter what helps'),
+      requireField(COMMON_FIELDS.calmingTechniques, 'Enter what helps'),
       defineMultiline('earlySigns', 'Early signs'),
-      SHARED_FIELDS.actionsToAvoid,
+      COMMON_FIELDS.actionsToAvoid,
       defineText('comfortItems', 'Comfort items'),
       defineText('escalationContact', 'Who to call if nothing helps'),
     ],
@@ -156,7 +156,7 @@ export const DAILY_CARE_TYPES: readonly RecordType[] = [
       defineText('timeOfDay', 'Time of day'),
       defineText('daysOfWeek', 'Days'),
       defineMultiline('steps', 'Steps'),
-      SHARED_FIELDS.assistanceLevel,
+      COMMON_FIELDS.assistanceLevel,
     ],
     titleKeys: ['activity'],
     subtitleKeys: ['timeOfDay', 'daysOfWeek'],
@@ -177,7 +177,7 @@ export const DAILY_CARE_TYPES: readonly RecordType[] = [
       defineChoice('chokingRisk', 'Choking risk', YES_NO_UNKNOWN),
       defineMultiline('assistance', 'Help needed'),
       defineMultiline('preferredFoods', 'Favorite foods'),
-      SHARED_FIELDS.prohibitedFoods,
+      COMMON_FIELDS.prohibitedFoods,
       defineMultiline('bottleOrTubeInstructions', 'Bottle or tube instructions'),
     ],
     titleKeys: [],
@@ -210,10 +210,10 @@ export const DAILY_CARE_TYPES: readonly RecordType[] = [
     appliesTo: ['person'],
     keywords: ['bath', 'shower', 'diapers', 'hygiene', 'personal care'],
     fields: [
-      requireField(SHARED_FIELDS.task),
-      SHARED_FIELDS.assistanceLevel,
-      SHARED_FIELDS.instructions,
-      SHARED_FIELDS.supplies,
+      requireField(COMMON_FIELDS.task),
+      COMMON_FIELDS.assistanceLevel,
+      COMMON_FIELDS.instructions,
+      COMMON_FIELDS.supplies,
       defineText('privacyPreferences', 'Privacy preferences'),
     ],
     titleKeys: ['task'],
@@ -274,7 +274,7 @@ export const DAILY_CARE_TYPES: readonly RecordType[] = [
     appliesTo: ['person'],
     keywords: ['carer', 'nursing', 'aide', 'hospice', 'respite'],
     fields: [
-      requireField(SHARED_FIELDS.personOrBusinessName),
+      requireField(COMMON_FIELDS.personOrBusinessName),
       defineChoice('serviceType', 'Type of care', {
         family: 'Family',
         homeCare: 'Home care',
@@ -283,11 +283,11 @@ export const DAILY_CARE_TYPES: readonly RecordType[] = [
         respite: 'Respite',
         hospice: 'Hospice',
       }),
-      SHARED_FIELDS.contactName,
-      SHARED_FIELDS.phone,
-      SHARED_FIELDS.schedule,
-      SHARED_FIELDS.address,
-      SHARED_FIELDS.startDate,
+      COMMON_FIELDS.contactName,
+      COMMON_FIELDS.phone,
+      COMMON_FIELDS.schedule,
+      COMMON_FIELDS.address,
+      COMMON_FIELDS.startDate,
     ],
     titleKeys: ['providerName'],
     subtitleKeys: ['serviceType', 'phone'],

@@ -11,7 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { createContext, useEffect } from 'react';
 
-import { DISK_FULL_MESSAGE } from '../shared/diskFullMessage';
+import { DISK_FULL_MESSAGE } from '../common/diskFullMessage';
 import { useRequiredContext } from './useRequiredContext';
 
 /** The prefix of every query that the vault's change event refreshes. */

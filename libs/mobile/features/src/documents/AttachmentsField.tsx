@@ -4,7 +4,7 @@ import { Section } from '@hearthfile/ui';
 import { uniqBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
-import { useFormField } from '../shared/useFormField';
+import { useFormField } from '../common/useFormField';
 import { AttachmentGrid } from './AttachmentGrid';
 import { AttachmentPreview } from './AttachmentPreview';
 

@@ -7,8 +7,8 @@ import { type ReactNode, useState } from 'react';
 
 import { useServices } from '../app/AppRuntime';
 import { useVault } from '../app/vaultQueries';
+import { useDeletion } from '../common/useDeletion';
 import { useAppNavigation } from '../navigation/routes';
-import { useDeletion } from '../shared/useDeletion';
 
 const FILE_EXTENSIONS = { 'image/jpeg': 'jpg', 'application/pdf': 'pdf' } satisfies Record<
   DocumentMime,

@@ -15,10 +15,10 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { Page } from '../common/Page';
+import { QueryFallback } from '../common/QueryFallback';
 import type { ScreenProps } from '../navigation/routes';
 import { useProfiles } from '../profiles/useProfiles';
-import { Page } from '../shared/Page';
-import { QueryFallback } from '../shared/QueryFallback';
 import { DocumentTile } from './DocumentTile';
 import { useDocuments } from './useDocuments';
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { useToday } from '../app/useToday';
 import { useVaultQuery } from '../app/vaultQueries';
+import { FallbackPage, Page } from '../common/Page';
 import type { ScreenProps } from '../navigation/routes';
-import { FallbackPage, Page } from '../shared/Page';
 import { describeDocument, getDocumentTitle } from './describeDocument';
 import { DocumentActions } from './DocumentActions';
 import { OriginalView } from './OriginalView';

@@ -5,7 +5,7 @@ import { createContext, type ReactNode, useState } from 'react';
 
 import { useServices } from '../app/AppRuntime';
 import { useRequiredContext } from '../app/useRequiredContext';
-import { DISK_FULL_MESSAGE } from '../shared/diskFullMessage';
+import { DISK_FULL_MESSAGE } from '../common/diskFullMessage';
 
 const ShowImportErrorContext = createContext<((error: unknown) => void) | null>(null);
 

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useVault } from '../app/vaultQueries';
-import type { QueryFallbackProps } from '../shared/QueryFallback';
+import type { QueryFallbackProps } from '../common/QueryFallback';
 import { PdfBytesView } from './PdfBytesView';
 import { useImageUri } from './useImageUri';
 

@@ -17,7 +17,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useSetting } from '../app/AppRuntime';
-import { TaskScreen } from '../shared/TaskScreen';
+import { TaskScreen } from '../common/TaskScreen';
 import { describeSelection } from './describeSelection';
 import { ExportActions } from './ExportActions';
 import { DEFAULT_EXPORT_OPTIONS, ExportOptions } from './ExportOptions';

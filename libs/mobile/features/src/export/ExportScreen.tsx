@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
+import { FallbackTaskScreen, TaskScreen } from '../common/TaskScreen';
 import type { ScreenProps } from '../navigation/routes';
-import { FallbackTaskScreen, TaskScreen } from '../shared/TaskScreen';
 import { ExportForm } from './ExportForm';
 import { useProfileContent } from './useProfileContent';
 

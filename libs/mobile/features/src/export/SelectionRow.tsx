@@ -17,7 +17,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useSetting } from '../app/AppRuntime';
-import { CATALOG_ICONS } from '../shared/catalogIcons';
+import { CATALOG_ICONS } from '../common/catalogIcons';
 import { isCategoryHidden } from './describeSelection';
 import { getNodeSelection, type TreeNode } from './selectionTree';
 

@@ -2,10 +2,10 @@ import { getRecordSubtitle, getRecordTitle, joinDetails } from '@hearthfile/doma
 import { Card, FormScrollView, Row } from '@hearthfile/ui';
 import { type ReactNode, useState } from 'react';
 
+import { RecordTypeTile } from '../common/CatalogTile';
+import { FallbackTaskScreen, TaskScreen } from '../common/TaskScreen';
 import type { ScreenProps } from '../navigation/routes';
 import { useRecord } from '../records/useRecord';
-import { RecordTypeTile } from '../shared/CatalogTile';
-import { FallbackTaskScreen, TaskScreen } from '../shared/TaskScreen';
 import { ExportActions } from './ExportActions';
 import { DEFAULT_EXPORT_OPTIONS, ExportOptions } from './ExportOptions';
 

@@ -5,9 +5,9 @@ import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useState } from 'react';
 
 import { useToday } from '../app/useToday';
+import { FallbackPage, Page } from '../common/Page';
 import { useProfileContent } from '../export/useProfileContent';
 import type { ScreenProps } from '../navigation/routes';
-import { FallbackPage, Page } from '../shared/Page';
 import { MissingTypesCard } from './MissingTypesCard';
 import { RevealSwitch } from './RevealSwitch';
 import { SummaryBlock } from './SummaryBlock';

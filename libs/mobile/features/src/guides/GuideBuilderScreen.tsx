@@ -6,11 +6,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useToday } from '../app/useToday';
+import { DiscardGuard } from '../common/DiscardGuard';
+import { FallbackTaskScreen, TaskScreen } from '../common/TaskScreen';
 import { useProfileContent } from '../export/useProfileContent';
 import type { ScreenProps } from '../navigation/routes';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';
-import { DiscardGuard } from '../shared/DiscardGuard';
-import { FallbackTaskScreen, TaskScreen } from '../shared/TaskScreen';
 import { GuideSectionRow } from './GuideSectionRow';
 import { RevealSwitch } from './RevealSwitch';
 

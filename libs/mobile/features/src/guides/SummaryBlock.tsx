@@ -5,7 +5,7 @@ import { compact } from 'es-toolkit';
 import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point';
 import type { ReactNode } from 'react';
 
-import { CallButton } from '../shared/CallButton';
+import { CallButton } from '../common/CallButton';
 
 function describeRow({ cells, details, phoneNumber }: PrintoutRow): string {
   const summaryLine = joinDetails(cells.filter((cell) => cell !== phoneNumber));

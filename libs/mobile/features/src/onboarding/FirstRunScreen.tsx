@@ -9,8 +9,8 @@ import { useSetting } from '../app/AppRuntime';
 import { FirstRunActions } from '../backup/FirstRunActions';
 import { RestoreOfferRow } from '../backup/RestoreOfferRow';
 import { useBackupStatus, useDriveName } from '../backup/useBackup';
+import { FeatureRow } from '../common/FeatureRow';
 import { useLockMethod } from '../lock/useLockMethod';
-import { FeatureRow } from '../shared/FeatureRow';
 
 export function FirstRunScreen(): ReactNode {
   const styles = useStyles();

@@ -4,11 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { BackupNotices } from '../backup/BackupNotices';
+import { FallbackPage, Page } from '../common/Page';
 import { DocumentVaultRow } from '../documents/DocumentVaultRow';
 import { useAppNavigation } from '../navigation/routes';
 import { DueRemindersRow } from '../reminders/DueRemindersRow';
 import { useDueReminders } from '../reminders/useReminders';
-import { FallbackPage, Page } from '../shared/Page';
 import { FamilyIllustration } from './FamilyIllustration';
 import { ProfileGrid } from './ProfileGrid';
 import { useProfiles } from './useProfiles';

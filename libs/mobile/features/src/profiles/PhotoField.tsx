@@ -7,10 +7,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { useServices } from '../app/AppRuntime';
+import { useFormField } from '../common/useFormField';
 import { buildSourceActions } from '../documents/buildSourceActions';
 import { useShowImportError } from '../documents/ImportErrorHost';
 import { useImageUri } from '../documents/useImageUri';
-import { useFormField } from '../shared/useFormField';
 
 export function PhotoField({ kind }: { kind: ProfileKind }): ReactNode {
   const styles = useStyles();

@@ -1,9 +1,9 @@
 import { useShowToast } from '@hearthfile/ui';
 import type { ReactNode } from 'react';
 
+import { FallbackTaskScreen } from '../common/TaskScreen';
 import type { ScreenProps } from '../navigation/routes';
 import { useOpenPage } from '../navigation/useOpenPage';
-import { FallbackTaskScreen } from '../shared/TaskScreen';
 import { ProfileForm } from './ProfileForm';
 import { useProfiles } from './useProfiles';
 

@@ -11,8 +11,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FormScreen } from '../shared/FormScreen';
-import { useFormField } from '../shared/useFormField';
+import { FormScreen } from '../common/FormScreen';
+import { useFormField } from '../common/useFormField';
 import { PhotoField } from './PhotoField';
 import { profileFormSchema, toProfileFormInputs } from './profileFormSchema';
 import { SpeciesField } from './SpeciesField';

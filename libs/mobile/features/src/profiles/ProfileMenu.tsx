@@ -6,8 +6,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
+import { useDeletion } from '../common/useDeletion';
 import { useAppNavigation } from '../navigation/routes';
-import { useDeletion } from '../shared/useDeletion';
 
 export function ProfileMenu({ profile }: { profile: ProfileSummary }): ReactNode {
   const navigation = useAppNavigation();

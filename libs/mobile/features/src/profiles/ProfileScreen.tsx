@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 
 import { useSetting } from '../app/AppRuntime';
 import { useToday } from '../app/useToday';
+import { CategoryTile } from '../common/CatalogTile';
+import { FallbackPage, Page } from '../common/Page';
 import type { ScreenProps } from '../navigation/routes';
 import { SuggestedTypesSection } from '../records/SuggestedTypesSection';
-import { CategoryTile } from '../shared/CatalogTile';
-import { FallbackPage, Page } from '../shared/Page';
 import { ProfileAvatar } from './ProfileAvatar';
 import { ProfileMenu } from './ProfileMenu';
 import { ProfileShortcuts } from './ProfileShortcuts';

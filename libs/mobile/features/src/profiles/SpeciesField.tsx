@@ -1,7 +1,7 @@
 import { ChoiceField, TextField } from '@hearthfile/ui';
 import { type ReactNode, useState } from 'react';
 
-import { useFormField } from '../shared/useFormField';
+import { useFormField } from '../common/useFormField';
 import { COMMON_SPECIES } from './species';
 
 const OTHER = 'Other';

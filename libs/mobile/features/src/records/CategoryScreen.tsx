@@ -4,11 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { useToday } from '../app/useToday';
+import { CATALOG_ICONS } from '../common/catalogIcons';
+import { CategoryTile } from '../common/CatalogTile';
+import { FallbackPage, Page } from '../common/Page';
 import type { ScreenProps } from '../navigation/routes';
 import { useProfileQuery } from '../profiles/useProfiles';
-import { CATALOG_ICONS } from '../shared/catalogIcons';
-import { CategoryTile } from '../shared/CatalogTile';
-import { FallbackPage, Page } from '../shared/Page';
 import { groupRecordsByType } from './groupRecordsByType';
 import { RecordRow } from './RecordRow';
 import { SuggestedTypesSection } from './SuggestedTypesSection';

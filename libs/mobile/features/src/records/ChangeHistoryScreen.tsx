@@ -14,8 +14,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FallbackPage, Page } from '../common/Page';
 import type { ScreenProps } from '../navigation/routes';
-import { FallbackPage, Page } from '../shared/Page';
 import { LabeledValue } from './LabeledValue';
 import { Revealable } from './Revealable';
 import { useRecord } from './useRecord';

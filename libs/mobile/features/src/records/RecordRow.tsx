@@ -10,8 +10,8 @@ import type { RecordSummary } from '@hearthfile/vault';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 
+import { RecordTypeTile } from '../common/CatalogTile';
 import { useAppNavigation } from '../navigation/routes';
-import { RecordTypeTile } from '../shared/CatalogTile';
 import { getRecordBadge } from './getRecordBadge';
 
 interface RecordRowProps {

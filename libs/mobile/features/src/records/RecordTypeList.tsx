@@ -19,7 +19,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useSetting } from '../app/AppRuntime';
-import { RecordTypeTile } from '../shared/CatalogTile';
+import { RecordTypeTile } from '../common/CatalogTile';
 
 export const FALLBACK_TYPE_CODE = 'otherDocument';
 

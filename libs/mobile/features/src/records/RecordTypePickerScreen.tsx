@@ -1,9 +1,9 @@
 import { getShortName } from '@hearthfile/domain';
 import type { ReactNode } from 'react';
 
+import { FallbackTaskScreen, TaskScreen } from '../common/TaskScreen';
 import { type ScreenProps, useAppNavigation } from '../navigation/routes';
 import { useProfileTypeCounts } from '../profiles/useProfiles';
-import { FallbackTaskScreen, TaskScreen } from '../shared/TaskScreen';
 import { RecordTypeList } from './RecordTypeList';
 import { type SuggestionContext, useSuggestedTypes } from './useSuggestedTypes';
 

@@ -3,7 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 
 import { useToday } from '../app/useToday';
-import { FallbackPage, Page } from '../shared/Page';
+import { FallbackPage, Page } from '../common/Page';
 import { ReminderRow } from './ReminderRow';
 import { useReminderDismissal } from './useReminderDismissal';
 import { useReminders } from './useReminders';

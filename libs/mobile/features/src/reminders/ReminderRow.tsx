@@ -8,9 +8,9 @@ import {
 import { type Action, Badge, Row, TextButton, useIsLargeText } from '@hearthfile/ui';
 import type { ReactNode } from 'react';
 
+import { RecordTypeTile } from '../common/CatalogTile';
 import { useAppNavigation } from '../navigation/routes';
 import { URGENCY_TONES } from '../records/urgencyTones';
-import { RecordTypeTile } from '../shared/CatalogTile';
 import { getReminderSubtitle } from './describeReminders';
 import type { ListedReminder } from './useReminders';
 

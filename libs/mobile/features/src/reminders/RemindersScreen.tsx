@@ -14,8 +14,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 
 import { useToday } from '../app/useToday';
+import { FallbackPage, Page } from '../common/Page';
 import { useAppNavigation } from '../navigation/routes';
-import { FallbackPage, Page } from '../shared/Page';
 import { groupByUrgency } from './describeReminders';
 import { PermissionBanner } from './PermissionBanner';
 import { ReminderRow } from './ReminderRow';

@@ -2,8 +2,8 @@ import type { ImportedFile } from '@hearthfile/scanning';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { DiscardGuard } from '../common/DiscardGuard';
 import { STACK_OPTIONS } from '../navigation/routes';
-import { DiscardGuard } from '../shared/DiscardGuard';
 import { AssignmentStep } from './assignment/AssignmentStep';
 import { NewProfileStep } from './assignment/NewProfileStep';
 import { TypeChoiceStep } from './assignment/TypeChoiceStep';

@@ -1,9 +1,9 @@
 import { Button, ScreenScrollView, ScreenTitle } from '@hearthfile/ui';
 import type { ReactNode } from 'react';
 
+import { Page } from '../common/Page';
 import { usePickActions } from '../documents/usePickActions';
 import { useAppNavigation } from '../navigation/routes';
-import { Page } from '../shared/Page';
 import { ScanIllustration } from './ScanIllustration';
 
 export function ScanScreen(): ReactNode {

@@ -5,10 +5,10 @@ import FileImage from 'lucide-react-native/icons/file-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import { memo, type ReactNode } from 'react';
 
+import { RecordTypeTile } from '../common/CatalogTile';
 import { useAppNavigation } from '../navigation/routes';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { useProfiles } from '../profiles/useProfiles';
-import { RecordTypeTile } from '../shared/CatalogTile';
 import { EVENT_TILES } from '../timeline/eventTiles';
 
 interface SearchResultProps {

@@ -13,9 +13,9 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
+import { Page } from '../common/Page';
+import { QueryFallback } from '../common/QueryFallback';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';
-import { Page } from '../shared/Page';
-import { QueryFallback } from '../shared/QueryFallback';
 import { SearchResultRow } from './SearchResultRow';
 import { type SearchState, useSearch } from './useSearch';
 

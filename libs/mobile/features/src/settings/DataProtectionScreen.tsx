@@ -6,8 +6,8 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
-import { FeatureRow } from '../shared/FeatureRow';
-import { Page } from '../shared/Page';
+import { FeatureRow } from '../common/FeatureRow';
+import { Page } from '../common/Page';
 
 export function DataProtectionScreen(): ReactNode {
   return (

@@ -4,8 +4,8 @@ import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { useSetting } from '../app/AppRuntime';
-import { CategoryTile } from '../shared/CatalogTile';
-import { Page } from '../shared/Page';
+import { CategoryTile } from '../common/CatalogTile';
+import { Page } from '../common/Page';
 
 export function HiddenSectionsScreen(): ReactNode {
   const [hiddenCategories, setHiddenCategories] = useSetting('hiddenCategories');

@@ -16,9 +16,9 @@ import type { ReactNode } from 'react';
 
 import { useSetting } from '../app/AppRuntime';
 import { BackupSettings } from '../backup/BackupSettings';
+import { Page } from '../common/Page';
 import { useLockMethod } from '../lock/useLockMethod';
 import { useAppNavigation } from '../navigation/routes';
-import { Page } from '../shared/Page';
 import { AutoLockRow } from './AutoLockRow';
 
 const COLOR_SCHEME_OPTIONS: Option<Settings['colorScheme']>[] = [

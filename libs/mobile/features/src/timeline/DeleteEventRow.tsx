@@ -4,9 +4,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 
+import { describeDeletion } from '../common/describeDeletion';
+import { useDeletion } from '../common/useDeletion';
 import { useAppNavigation } from '../navigation/routes';
-import { describeDeletion } from '../shared/describeDeletion';
-import { useDeletion } from '../shared/useDeletion';
 
 export function DeleteEventRow({ event, documents }: HistoryEventDetail): ReactNode {
   const navigation = useAppNavigation();

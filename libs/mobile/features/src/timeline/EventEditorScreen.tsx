@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useVaultQuery } from '../app/vaultQueries';
+import { FallbackTaskScreen } from '../common/TaskScreen';
 import type { ScreenProps } from '../navigation/routes';
-import { FallbackTaskScreen } from '../shared/TaskScreen';
 import { EventForm } from './EventForm';
 
 export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactNode {

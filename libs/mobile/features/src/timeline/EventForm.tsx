@@ -11,10 +11,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { FormScreen } from '../common/FormScreen';
+import { useFormField } from '../common/useFormField';
 import { AttachmentsField } from '../documents/AttachmentsField';
 import { useAppNavigation } from '../navigation/routes';
-import { FormScreen } from '../shared/FormScreen';
-import { useFormField } from '../shared/useFormField';
 import { DeleteEventRow } from './DeleteEventRow';
 import { eventFormSchema, toEventFormInputs } from './eventFormSchema';
 

@@ -9,8 +9,8 @@ import { createStyles, IconTile, Text, TouchableCard } from '@hearthfile/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RecordTypeTile } from '../common/CatalogTile';
 import { useAppNavigation } from '../navigation/routes';
-import { RecordTypeTile } from '../shared/CatalogTile';
 import { EVENT_TILES } from './eventTiles';
 
 const MARKER_PROPS = { size: 36, isRound: true };

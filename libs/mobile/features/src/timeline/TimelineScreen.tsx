@@ -16,9 +16,9 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { SectionList, View } from 'react-native';
 
+import { FallbackPage, Page } from '../common/Page';
 import type { ScreenProps } from '../navigation/routes';
 import { useProfileQuery } from '../profiles/useProfiles';
-import { FallbackPage, Page } from '../shared/Page';
 import { buildTimelineView } from './buildTimelineView';
 import { TimelineItem } from './TimelineItem';
 

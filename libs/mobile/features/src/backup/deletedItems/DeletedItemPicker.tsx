@@ -6,9 +6,9 @@ import Activity from 'lucide-react-native/icons/activity';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { RecordTypeTile } from '../../common/CatalogTile';
+import { TaskScreen } from '../../common/TaskScreen';
 import { ProfileAvatar } from '../../profiles/ProfileAvatar';
-import { RecordTypeTile } from '../../shared/CatalogTile';
-import { TaskScreen } from '../../shared/TaskScreen';
 import { RestoreTaskView } from '../restore/RestoreTaskView';
 import { useResetToHome } from '../restore/useResetToHome';
 import { useRestoreTask } from '../restore/useRestoreTask';

@@ -3,8 +3,8 @@ import { EmptyState, ScreenScrollView } from '@hearthfile/ui';
 import SearchCheck from 'lucide-react-native/icons/search-check';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
+import { TaskScreen } from '../../common/TaskScreen';
 import type { ScreenProps } from '../../navigation/routes';
-import { TaskScreen } from '../../shared/TaskScreen';
 import { RestoreTaskView } from '../restore/RestoreTaskView';
 import { useRestoreTask } from '../restore/useRestoreTask';
 import { useBackup } from '../useBackup';

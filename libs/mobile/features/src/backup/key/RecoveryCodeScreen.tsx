@@ -12,9 +12,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useEffect } from 'react';
 
 import { useVaultMutation } from '../../app/vaultQueries';
+import { Page } from '../../common/Page';
 import { useLockMethod } from '../../lock/useLockMethod';
 import { useAppNavigation } from '../../navigation/routes';
-import { Page } from '../../shared/Page';
 import { useBackup } from '../useBackup';
 import { RecoveryCodeCard } from './RecoveryCodeCard';
 import { useRecoveryCodePrinting, useRecoveryCodeReveal } from './useRecoveryCode';

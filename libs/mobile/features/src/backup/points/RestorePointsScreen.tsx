@@ -15,7 +15,7 @@ import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useState } from 'react';
 
 import { useToday } from '../../app/useToday';
-import { Page } from '../../shared/Page';
+import { Page } from '../../common/Page';
 import { useBackup, useBackupStatus, useDriveName } from '../useBackup';
 import { useConnectDriveAction } from '../useConnectDriveAction';
 import { describeRestorePoint } from './describeRestorePoint';

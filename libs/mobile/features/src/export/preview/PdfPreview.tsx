@@ -8,7 +8,7 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useLockState, useServices } from '../../app/AppRuntime';
-import { TaskScreen } from '../../shared/TaskScreen';
+import { TaskScreen } from '../../common/TaskScreen';
 import { PdfFileView } from './PdfFileView';
 
 interface PdfPreviewProps {

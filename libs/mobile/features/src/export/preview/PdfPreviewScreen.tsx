@@ -3,9 +3,9 @@ import { EmptyState, ErrorState, ProgressBar, ScreenScrollView } from '@hearthfi
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 
+import { DISK_FULL_MESSAGE } from '../../common/diskFullMessage';
+import { TaskScreen } from '../../common/TaskScreen';
 import type { ScreenProps } from '../../navigation/routes';
-import { DISK_FULL_MESSAGE } from '../../shared/diskFullMessage';
-import { TaskScreen } from '../../shared/TaskScreen';
 import { PdfPreview } from './PdfPreview';
 import { usePdfCreation } from './usePdfCreation';
 

@@ -1,7 +1,7 @@
 import { type FilledField, formatFieldValue } from '@hearthfile/domain';
 import type { ReactNode } from 'react';
 
-import { CallButton } from '../../shared/CallButton';
+import { CallButton } from '../../common/CallButton';
 import { LabeledValue } from '../LabeledValue';
 import { Revealable } from '../Revealable';
 

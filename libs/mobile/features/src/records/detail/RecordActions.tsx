@@ -5,10 +5,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
+import { describeDeletion } from '../../common/describeDeletion';
+import { useDeletion } from '../../common/useDeletion';
 import { useAppNavigation } from '../../navigation/routes';
 import { useProfiles } from '../../profiles/useProfiles';
-import { describeDeletion } from '../../shared/describeDeletion';
-import { useDeletion } from '../../shared/useDeletion';
 import type { LoadedRecord } from '../useRecord';
 import { TransferSheet } from './TransferSheet';
 

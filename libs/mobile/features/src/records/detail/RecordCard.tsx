@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useToday } from '../../app/useToday';
-import { CATALOG_ICONS } from '../../shared/catalogIcons';
+import { CATALOG_ICONS } from '../../common/catalogIcons';
 import { getRecordBadge } from '../getRecordBadge';
 import { Revealable } from '../Revealable';
 import type { LoadedRecord } from '../useRecord';

@@ -4,9 +4,9 @@ import History from 'lucide-react-native/icons/history';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
+import { FallbackPage, Page } from '../../common/Page';
 import type { ScreenProps } from '../../navigation/routes';
 import { DismissReminderRow } from '../../reminders/DismissReminderRow';
-import { FallbackPage, Page } from '../../shared/Page';
 import { LabeledValue } from '../LabeledValue';
 import { useRecord } from '../useRecord';
 import { FieldValueRow } from './FieldValueRow';

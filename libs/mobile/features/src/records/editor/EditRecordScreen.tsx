@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { FallbackTaskScreen } from '../../common/TaskScreen';
 import type { ScreenProps } from '../../navigation/routes';
-import { FallbackTaskScreen } from '../../shared/TaskScreen';
 import { toRecordInput } from '../recordInputs';
 import { useRecord } from '../useRecord';
 import { StoredRecordForm } from './StoredRecordForm';

@@ -3,7 +3,7 @@ import { Card } from '@hearthfile/ui';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { useFormField } from '../../shared/useFormField';
+import { useFormField } from '../../common/useFormField';
 import { LeadTimeRow } from '../LeadTimeRow';
 import { FieldInput, type FieldWarning } from './FieldInput';
 import type { RecordFormInputs } from './recordFormSchema';

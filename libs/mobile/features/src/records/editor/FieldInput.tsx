@@ -2,7 +2,7 @@ import { type FieldDefinition, formatDate, type IsoDate } from '@hearthfile/doma
 import { ChipGroup, ChoiceField, DateField, TextField, type TextFieldKind } from '@hearthfile/ui';
 import { type ReactNode, useState } from 'react';
 
-import { useFormField } from '../../shared/useFormField';
+import { useFormField } from '../../common/useFormField';
 
 /** Why the user should check a value that was filled in for them. */
 export interface FieldWarning {

@@ -4,8 +4,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { FormScreen, type FormScreenProps } from '../../common/FormScreen';
 import { AttachmentsField } from '../../documents/AttachmentsField';
-import { FormScreen, type FormScreenProps } from '../../shared/FormScreen';
 import { ExpiryField } from './ExpiryField';
 import { FieldInput, type FieldWarnings } from './FieldInput';
 import {

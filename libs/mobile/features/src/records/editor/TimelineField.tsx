@@ -3,7 +3,7 @@ import { Card, CheckboxRow, DateField } from '@hearthfile/ui';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import { useFormField } from '../../shared/useFormField';
+import { useFormField } from '../../common/useFormField';
 import type { RecordFormInputs } from './recordFormSchema';
 
 export function TimelineField({ typeCode }: { typeCode: string }): ReactNode {

@@ -4,11 +4,11 @@ import { Button, Card, FormScrollView, Row, Section, Text } from '@hearthfile/ui
 import { type ReactNode, useState } from 'react';
 
 import { useVaultQuery } from '../../app/vaultQueries';
+import { RecordTypeTile } from '../../common/CatalogTile';
+import { TaskScreen } from '../../common/TaskScreen';
 import { AttachmentGrid } from '../../documents/AttachmentGrid';
 import { AttachmentPreview } from '../../documents/AttachmentPreview';
 import { createEmptyRecord } from '../../records/recordInputs';
-import { RecordTypeTile } from '../../shared/CatalogTile';
-import { TaskScreen } from '../../shared/TaskScreen';
 import { buildChecklistEntry } from '../scannedRecords';
 import type { ScanStepProps } from '../scanRoutes';
 import { useScanSession } from '../ScanSession';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { TaskScreen } from '../../common/TaskScreen';
 import { RecordTypeList } from '../../records/RecordTypeList';
-import { TaskScreen } from '../../shared/TaskScreen';
 import type { ScanStepProps } from '../scanRoutes';
 import { useScanSession } from '../ScanSession';
 

@@ -7,7 +7,7 @@ import {
 import { Button, Card, Row, Sheet } from '@hearthfile/ui';
 import type { ReactNode } from 'react';
 
-import { RecordTypeTile } from '../../shared/CatalogTile';
+import { RecordTypeTile } from '../../common/CatalogTile';
 import { useAssignedScanSession } from '../ScanSession';
 
 interface UpdateOfferSheetProps {

@@ -19,7 +19,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
 import { useVaultMutation } from '../../app/vaultQueries';
-import { TaskScreen } from '../../shared/TaskScreen';
+import { TaskScreen } from '../../common/TaskScreen';
 import type { ChecklistEntry } from '../scannedRecords';
 import type { ScanStepProps } from '../scanRoutes';
 import { useAssignedScanSession } from '../ScanSession';

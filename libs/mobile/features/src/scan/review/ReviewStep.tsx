@@ -1,10 +1,10 @@
 import type { RecordInput } from '@hearthfile/vault';
 import { type ReactNode, useState } from 'react';
 
+import { FallbackTaskScreen } from '../../common/TaskScreen';
 import { RecordForm } from '../../records/editor/RecordForm';
 import { createEmptyRecord, toRecordInput } from '../../records/recordInputs';
 import { useRecord } from '../../records/useRecord';
-import { FallbackTaskScreen } from '../../shared/TaskScreen';
 import { applyExtraction } from '../scannedRecords';
 import type { ScanStepProps } from '../scanRoutes';
 import { useAssignedScanSession } from '../ScanSession';

@@ -12,7 +12,7 @@ import {
 import type { FieldDefinition } from './types';
 
 /** The fields that more than one record type has, grouped by builder. */
-export const SHARED_FIELDS = {
+export const COMMON_FIELDS = {
   agency: defineText('agency', 'Agency'),
   alternateAgent: defineText('alternateAgent', 'Backup person'),
   amount: defineText('amount', 'Amount'),
