@@ -48,7 +48,9 @@ export class BrowserPhone {
   /** react-native-web derives AppState from the document's visibility. */
   async setAppState(appState: 'active' | 'background'): Promise<void> {
     await this.page.evaluate(
-      (value) => {
+      async (value) => {
+        // While a new tab opens, the page is paused and runs no listeners. A timer waits that out.
+        await new Promise((resolve) => setTimeout(resolve));
         Object.defineProperty(document, 'visibilityState', { value, configurable: true });
         document.dispatchEvent(new Event('visibilitychange'));
       },
