@@ -1,10 +1,14 @@
-import { EmptyState, useNativeViews, useTheme } from '@hearthfile/ui';
 import { createCacheFile } from '@hearthfile/vault';
 import { noop } from 'es-toolkit';
-import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useServices } from '../app/AppRuntime';
+import { PdfErrorState, PdfFileView } from './PdfFileView';
+
+const ERROR_TEXTS = {
+  title: 'Couldn’t show this PDF',
+  message: 'You can still share it and open it in another app.',
+};
 
 interface PdfBytesViewProps {
   bytes: Uint8Array;
@@ -14,8 +18,6 @@ interface PdfBytesViewProps {
 /** The native viewer needs a file, so a plaintext copy exists for as long as this is mounted. */
 export function PdfBytesView({ bytes, label }: PdfBytesViewProps): ReactNode {
   const services = useServices();
-  const { colors } = useTheme();
-  const { PdfViewer } = useNativeViews();
   const [path, setPath] = useState<string | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -28,24 +30,6 @@ export function PdfBytesView({ bytes, label }: PdfBytesViewProps): ReactNode {
     return () => void pendingFile.then((file) => file.deleteFile()).catch(noop);
   }, [bytes, services]);
 
-  if (hasFailed) {
-    return (
-      <EmptyState
-        icon={FileX}
-        palette="warning"
-        title="Couldn’t show this PDF"
-        message="You can still share it and open it in another app."
-      />
-    );
-  }
-  return (
-    path !== null && (
-      <PdfViewer
-        path={path}
-        accessibilityLabel={label}
-        backgroundColor={colors.surfaceMuted}
-        onError={() => setHasFailed(true)}
-      />
-    )
-  );
+  if (hasFailed) return <PdfErrorState {...ERROR_TEXTS} />;
+  return path !== null && <PdfFileView path={path} label={label} errorTexts={ERROR_TEXTS} />;
 }

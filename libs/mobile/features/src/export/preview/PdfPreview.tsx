@@ -9,7 +9,7 @@ import { ScrollView } from 'react-native';
 
 import { useLockState, useServices } from '../../app/AppRuntime';
 import { TaskScreen } from '../../common/TaskScreen';
-import { PdfFileView } from './PdfFileView';
+import { PdfFileView } from '../../documents/PdfFileView';
 
 interface PdfPreviewProps {
   pdf: CreatedPdf;
@@ -75,7 +75,14 @@ export function PdfPreview({ pdf, shouldShareOnMount, onSend }: PdfPreviewProps)
           />
         )}
       </ScrollView>
-      <PdfFileView path={pdf.path} label={pdf.name} />
+      <PdfFileView
+        path={pdf.path}
+        label={pdf.name}
+        errorTexts={{
+          title: 'Couldn’t show the preview',
+          message: 'You can still share or print the PDF.',
+        }}
+      />
     </TaskScreen>
   );
 }
