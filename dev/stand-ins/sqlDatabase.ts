@@ -1,28 +1,54 @@
 import { join } from 'node:path';
 
-import { DeviceError, type SqlDatabase, type SqlRow, type SqlStatement } from '@hearthfile/device';
-import Database from 'libsql';
+import {
+  DeviceError,
+  type SqlDatabase,
+  type SqlOpenOptions,
+  type SqlRow,
+  type SqlStatement,
+  type SqlValue,
+} from '@hearthfile/device';
+import Database from 'libsql/promise';
+import pLimit from 'p-limit';
 
 import { resolveWithin } from './resolveWithin';
 
 /** These statements open a file whose path `resolveWithin` does not check. */
 const OTHER_FILE_SQL_PATTERN = /\bATTACH\b|\bVACUUM\b.*\bINTO\b/is;
 
-/** A real SQLite file with FTS5. libsql encrypts it with its own cipher instead of SQLCipher. */
-export function createSqlDatabase(rootDirectory: string): SqlDatabase {
-  let connection: Database.Database | null = null;
-  const preparedStatements = new Map<string, Database.Statement>();
+/** The type declarations of `libsql/promise` omit these members. */
+interface Connection extends Database {
+  inTransaction: boolean;
+  prepare(sql: string): Promise<PreparedStatement>;
+}
 
-  function executeStatement({ sql, parameters = [] }: SqlStatement): SqlRow[] {
+interface PreparedStatement {
+  all(parameters: readonly SqlValue[]): Promise<SqlRow[]>;
+}
+
+/**
+ * A real SQLite file with FTS5. libsql encrypts it with its own cipher instead of SQLCipher.
+ * As in op-sqlite, statements run in order and off the JavaScript thread.
+ */
+export function createSqlDatabase(rootDirectory: string): SqlDatabase {
+  let connection: Connection | null = null;
+  const preparedStatements = new Map<string, PreparedStatement>();
+  const runExclusive = pLimit(1);
+
+  async function executeStatement({ sql, parameters = [] }: SqlStatement): Promise<SqlRow[]> {
     if (!connection) throw new Error(`The connection is closed; cannot execute ${sql}`);
     if (OTHER_FILE_SQL_PATTERN.test(sql)) throw new RangeError(`sql ${sql} opens another file`);
     try {
-      const statement = preparedStatements.get(sql) ?? connection.prepare(sql);
+      const statement = preparedStatements.get(sql) ?? (await connection.prepare(sql));
       preparedStatements.set(sql, statement);
-      return statement.all([...parameters]) as SqlRow[];
+      return await statement.all(parameters);
     } catch (error) {
       throw toDeviceError(error);
     }
+  }
+
+  async function executeStatements(statements: readonly SqlStatement[]): Promise<void> {
+    for (const statement of statements) await executeStatement(statement);
   }
 
   function closeConnection(): void {
@@ -31,27 +57,25 @@ export function createSqlDatabase(rootDirectory: string): SqlDatabase {
     connection = null;
   }
 
+  async function openConnection({
+    directory,
+    fileName,
+    encryptionKey,
+  }: SqlOpenOptions): Promise<void> {
+    // A page reload is an app restart, which abandons the connection.
+    if (connection?.inTransaction) await connection.exec('ROLLBACK');
+    closeConnection();
+    const path = resolveWithin(rootDirectory, join(directory, fileName));
+    const options = { timeout: 0, encryptionKey: Buffer.from(encryptionKey).toString('hex') };
+    connection = new Database(path, options) as Connection;
+    await executeStatement({ sql: 'SELECT count(*) FROM sqlite_schema' });
+  }
+
   return {
-    async open({ directory, fileName, encryptionKey }) {
-      // A page reload is an app restart, which abandons the connection.
-      if (connection?.inTransaction) connection.exec('ROLLBACK');
-      closeConnection();
-      const options = { timeout: 0, encryptionKey: Buffer.from(encryptionKey).toString('hex') };
-      connection = new Database(resolveWithin(rootDirectory, join(directory, fileName)), options);
-      executeStatement({ sql: 'SELECT count(*) FROM sqlite_schema' });
-    },
-
-    async execute(statement) {
-      return executeStatement(statement);
-    },
-
-    async executeBatch(statements) {
-      statements.forEach(executeStatement);
-    },
-
-    async close() {
-      closeConnection();
-    },
+    open: (options) => runExclusive(openConnection, options),
+    execute: (statement) => runExclusive(executeStatement, statement),
+    executeBatch: (statements) => runExclusive(executeStatements, statements),
+    close: () => runExclusive(closeConnection),
   };
 }
 

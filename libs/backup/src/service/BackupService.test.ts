@@ -7,6 +7,7 @@ import {
   createPoint,
   listOwnPoints,
 } from '@hearthfile/test/backup';
+import { waitForIdleDatabase } from '@hearthfile/test/waitForIdleDatabase';
 import { noop } from 'es-toolkit';
 
 import { getBackupPhase } from './BackupStatus';
@@ -15,6 +16,7 @@ beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') }));
 
 /** Advances the clock, then waits for the run that a timer started, if any. */
 async function advanceSeconds(phone, secondCount) {
+  await waitForIdleDatabase(phone);
   await jest.advanceTimersByTimeAsync(secondCount * 1000);
   if (!phone.getStatus().isRunning) return;
   await new Promise((resolve) =>
@@ -121,7 +123,7 @@ describe('the status', () => {
     const phone = await createFamilyPhone();
     jest.spyOn(phone.services.cloudDrive, 'list').mockReturnValue(new Promise(noop));
 
-    await Promise.all([phone.backup.backUpNow(), jest.advanceTimersByTimeAsync(30_000)]);
+    await Promise.all([phone.backup.backUpNow(), advanceSeconds(phone, 30)]);
 
     expect(phone.getStatus().pauseReason).toBe('timeout');
   });
