@@ -9,6 +9,8 @@ const QUERIES = {
   documents: 'SELECT * FROM documents',
   historyEvents: 'SELECT * FROM historyEvents',
   reminders: "SELECT id, recordId, fireAt, state = 'dismissed' AS isDismissed FROM reminders",
+  searchEntries: `SELECT entityId AS id, profileName FROM searchEntries
+    WHERE entryId IN (SELECT rowid FROM wordIndex INTERSECT SELECT rowid FROM trigramIndex)`,
 };
 
 export interface VaultContents {

@@ -91,11 +91,12 @@ export function createCrypto(module: CryptoModule, codec: TextCodec): Crypto {
       const nonce = module.randomBytes(NONCE_BYTE_COUNT);
       const cipher = module.createCipheriv('aes-256-gcm', key, nonce);
       cipher.setAAD(encodeUtf8(associatedData));
+      const ciphertext = cipher.update(plaintext);
+      cipher.final();
 
       const encrypted = new Uint8Array(plaintext.length + ENCRYPTION_OVERHEAD_BYTE_COUNT);
       encrypted.set(nonce);
-      encrypted.set(cipher.update(plaintext), NONCE_BYTE_COUNT);
-      cipher.final();
+      encrypted.set(ciphertext, NONCE_BYTE_COUNT);
       encrypted.set(cipher.getAuthTag(), NONCE_BYTE_COUNT + plaintext.length);
       return encrypted;
     },

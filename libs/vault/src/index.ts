@@ -1,4 +1,5 @@
 export { type CacheFile, clearCache, createCacheFile } from './files/cacheFiles';
+export type { StagingArea } from './files/StagingDirectory';
 export { archiveUnreadableVault, openVault } from './openVault';
 export type { Deletion } from './repositories/deletionRepository';
 export type { DocumentContent, DocumentSummary } from './repositories/documentRepository';

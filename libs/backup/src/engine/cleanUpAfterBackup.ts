@@ -8,7 +8,7 @@ import { createBackupCipher } from '../format/BackupCipher';
 import { listUnsavedFiles } from './listUnsavedFiles';
 import { selectExpiredPoints } from './retention';
 
-const STAGED_FILE_RETENTION_DAYS = 7;
+const STAGED_DATA_RETENTION_DAYS = 7;
 
 /** Removes the points from the database first, so a later run completes an interrupted deletion. */
 async function prunePoints(
@@ -32,8 +32,8 @@ async function prunePoints(
   await deleteInstallationFiles(drive, listing, installationId, keptNames);
 }
 
-export async function deleteStagedFiles({ vault }: BackupContext): Promise<void> {
-  await vault.restores.deleteUnusedFiles();
+export async function deleteStagedData({ vault }: BackupContext): Promise<void> {
+  await vault.restores.deleteUnusedData();
   await vault.backupState.updateState(() => ({ stagedOn: null }));
 }
 
@@ -47,7 +47,7 @@ export async function cleanUpAfterBackup(
   await prunePoints(context, listing);
 
   const { stagedOn } = await context.vault.backupState.getState();
-  if (stagedOn && countDaysBetween(stagedOn, getToday()) > STAGED_FILE_RETENTION_DAYS) {
-    await deleteStagedFiles(context);
+  if (stagedOn && countDaysBetween(stagedOn, getToday()) > STAGED_DATA_RETENTION_DAYS) {
+    await deleteStagedData(context);
   }
 }

@@ -1,4 +1,4 @@
-import { readdirSync, rmSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync, truncateSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import {
@@ -84,6 +84,18 @@ describe('invariant 9: a restore changes nothing until all is verified', () => {
     expect(get).not.toHaveBeenCalledWith(basename(findDocumentChunkPath(phone)));
   });
 
+  it('downloads a document again that an earlier attempt wrote partially', async () => {
+    const phone = await createFamilyPhone();
+    const pointId = await createPoint(phone);
+    const newPhone = await createBackupPhone({ sameAccountAs: phone });
+    await expect(restoreUntilDownloaded(newPhone, pointId)).rejects.toThrow('canceled');
+    truncateSync(getOriginalPath(newPhone).replace('originals', 'originals-staging'), 1000);
+
+    await newPhone.backup.restoreVault(pointId);
+
+    expect(await readVaultContents(newPhone)).toEqual(await readVaultContents(phone));
+  });
+
   it('deletes the files of an abandoned attempt after a week', async () => {
     const phone = await createFamilyPhone();
     const pointId = await createPoint(phone);
@@ -103,6 +115,19 @@ describe('invariant 9: a restore changes nothing until all is verified', () => {
     const pointId = await createPoint(phone);
     const expectedContents = await readVaultContents(phone);
     flipLastBit(getOriginalPath(phone));
+
+    await phone.backup.restoreVault(pointId);
+
+    expect(await readVaultContents(phone)).toEqual(expectedContents);
+  });
+
+  it('replaces a local file that cannot be read', async () => {
+    const phone = await createFamilyPhone();
+    const pointId = await createPoint(phone);
+    const expectedContents = await readVaultContents(phone);
+    // Reading a directory rejects with EISDIR.
+    rmSync(getOriginalPath(phone));
+    mkdirSync(getOriginalPath(phone));
 
     await phone.backup.restoreVault(pointId);
 

@@ -1,7 +1,7 @@
 import type { BackupContext } from '../BackupContext';
 import type { OpenedPoint } from './openPoint';
 import { reportProgressOrCancel, type RestoreOptions } from './RestoreOptions';
-import { stageDocuments } from './stageDocuments';
+import { openStagingArea, stageDocuments } from './stageDocuments';
 
 /** Recovers the items with their files, revisions and missing parents. Nothing else changes. */
 export async function recoverDeletedItems(
@@ -12,7 +12,8 @@ export async function recoverDeletedItems(
 ): Promise<void> {
   const { restores } = context.vault;
   const { documents } = await restores.planRecovery(point.rows, itemIds);
-  const skippedSha256s = await stageDocuments(context, point, documents, options);
+  const stagingArea = await openStagingArea(context);
+  const skippedSha256s = await stageDocuments(context, point, stagingArea, documents, options);
 
   reportProgressOrCancel(options, { step: 'writingRows', completedCount: 0, totalCount: 0 });
   await restores.recoverItems(point.rows, itemIds, skippedSha256s);

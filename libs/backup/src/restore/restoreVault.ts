@@ -1,13 +1,43 @@
-import { omitDocuments } from '@hearthfile/vault';
 import { without } from 'es-toolkit';
 
 import type { BackupContext } from '../BackupContext';
-import { deleteStagedFiles } from '../engine/cleanUpAfterBackup';
+import { deleteStagedData } from '../engine/cleanUpAfterBackup';
 import { logFailure } from '../logFailure';
 import { backUpBeforeRestore } from './backUpBeforeRestore';
-import { openPoint } from './openPoint';
+import { type OpenedPoint, openPoint } from './openPoint';
 import { reportProgressOrCancel, type RestoreOptions } from './RestoreOptions';
-import { stageDocuments } from './stageDocuments';
+import { openStagingArea, stageDocuments } from './stageDocuments';
+
+/** Resolves the SHA-256 of each file that was unavailable, whose documents are omitted. */
+async function replaceVaultContents(
+  context: BackupContext,
+  point: OpenedPoint,
+  options: RestoreOptions,
+): Promise<Set<string>> {
+  const { vault } = context;
+  const stagingArea = await openStagingArea(context);
+  const replacement = vault.restores.beginReplacement(point.rows);
+  try {
+    const { documents } = point.rows;
+    const skippedSha256s = await stageDocuments(context, point, stagingArea, documents, options);
+
+    const isVaultEmpty = await vault.snapshots.isEmpty();
+    if (isVaultEmpty) {
+      // Adopting the key keeps a printed recovery code valid on this phone.
+      await vault.backupState.updateState(() => ({ keyId: point.cipher.keyId }));
+    } else {
+      await backUpBeforeRestore(context, options);
+    }
+
+    reportProgressOrCancel(options, { step: 'writingRows', completedCount: 0, totalCount: 0 });
+    const isBackupRequired = !isVaultEmpty && !options.canProceedWithoutBackup;
+    await replacement.commit({ skippedSha256s, isBackupRequired });
+    return skippedSha256s;
+  } catch (error) {
+    await replacement.abort();
+    throw error;
+  }
+}
 
 /** Replaces the vault with a point. A rejection always means that the vault is unchanged. */
 export async function restoreVault(
@@ -17,19 +47,7 @@ export async function restoreVault(
 ): Promise<void> {
   const { vault, settings } = context;
   const point = await openPoint(context, pointId, options);
-  const skippedSha256s = await stageDocuments(context, point, point.rows.documents, options);
-
-  const isVaultEmpty = await vault.snapshots.isEmpty();
-  if (isVaultEmpty) {
-    // Adopting the key keeps a printed recovery code valid on this phone.
-    await vault.backupState.updateState(() => ({ keyId: point.cipher.keyId }));
-  } else {
-    await backUpBeforeRestore(context, options);
-  }
-
-  reportProgressOrCancel(options, { step: 'writingRows', completedCount: 0, totalCount: 0 });
-  const isBackupRequired = !isVaultEmpty && !options.canProceedWithoutBackup;
-  await vault.restores.replaceRows(omitDocuments(point.rows, skippedSha256s), { isBackupRequired });
+  const skippedSha256s = await replaceVaultContents(context, point, options);
 
   settings.setHiddenCategories(point.hiddenCategories);
   try {
@@ -38,7 +56,7 @@ export async function restoreVault(
       corruptPointIds:
         skippedSha256s.size === 0 ? without(corruptPointIds, pointId) : corruptPointIds,
     }));
-    await deleteStagedFiles(context);
+    await deleteStagedData(context);
   } catch (error) {
     await logFailure(vault, 'cleanup', error);
   }

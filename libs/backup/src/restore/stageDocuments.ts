@@ -15,6 +15,12 @@ import {
 } from './RestoreFailure';
 import { reportProgressOrCancel, type RestoreOptions } from './RestoreOptions';
 
+/** Records the date, so that a later backup can delete the files of an abandoned attempt. */
+export async function openStagingArea({ vault }: BackupContext): Promise<StagingArea> {
+  await vault.backupState.updateState(() => ({ stagedOn: getToday() }));
+  return vault.restores.openStagingArea();
+}
+
 /** Resolves null on success. Rejects for a failure that is not particular to this document. */
 async function stageDocument(
   context: BackupContext,
@@ -70,12 +76,10 @@ function listVisibleDocuments(
 export async function stageDocuments(
   context: BackupContext,
   point: OpenedPoint,
+  stagingArea: StagingArea,
   documents: readonly VaultDocument[],
   options: RestoreOptions,
 ): Promise<Set<string>> {
-  await context.vault.backupState.updateState(() => ({ stagedOn: getToday() }));
-  const stagingArea = await context.vault.restores.openStagingArea();
-
   const distinctDocuments = uniqBy(documents, (document) => document.sha256);
   const visibleDocuments = listVisibleDocuments(point.rows, documents);
   const visibleCountsBySha256 = countBy(visibleDocuments, (document) => document.sha256);

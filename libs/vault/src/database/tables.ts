@@ -31,12 +31,6 @@ const BOOLEAN_COLUMNS = ['onTimeline'];
 
 const COLUMNS_BY_TABLE = mapValues(TABLE_SCHEMAS, (schema) => Object.keys(schema.shape));
 
-const UPSERT_SQL_BY_TABLE = mapValues(COLUMNS_BY_TABLE, (columns, tableName) => {
-  const names = columns.map((column) => `"${column}"`);
-  return `INSERT INTO ${tableName} (${names.join()}) VALUES (${names.map(() => '?').join()})
-    ON CONFLICT (id) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join()}`;
-});
-
 function encodeValue(column: string, value: unknown): SqlValue {
   if (JSON_COLUMNS.includes(column)) return JSON.stringify(value);
   // SQLite leaves a NUL inside text undefined, and a reader may stop at it.
@@ -46,11 +40,17 @@ function encodeValue(column: string, value: unknown): SqlValue {
 
 export function buildUpsertStatement(
   tableName: TableName,
-  entity: Record<string, unknown>,
+  entities: readonly Record<string, unknown>[],
 ): SqlStatement {
+  const columns = COLUMNS_BY_TABLE[tableName];
+  const names = columns.map((column) => `"${column}"`);
+  const placeholders = `(${columns.map(() => '?').join()})`;
   return {
-    sql: UPSERT_SQL_BY_TABLE[tableName],
-    parameters: COLUMNS_BY_TABLE[tableName].map((column) => encodeValue(column, entity[column])),
+    sql: `INSERT INTO ${tableName} (${names.join()}) VALUES ${entities.map(() => placeholders).join()}
+      ON CONFLICT (id) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join()}`,
+    parameters: entities.flatMap((entity) =>
+      columns.map((column) => encodeValue(column, entity[column])),
+    ),
   };
 }
 

@@ -23,6 +23,10 @@ export class EncryptedDirectory {
     return `${this.directory}/${name}`;
   }
 
+  async listFileNames(): Promise<Set<string>> {
+    return new Set(await this.services.fileSystem.listDirectory(this.directory));
+  }
+
   /** Rejects with `notFound` or `decryptionFailed`. */
   async readFile(name: string): Promise<Uint8Array> {
     const encrypted = await this.services.fileSystem.readFile(this.getPath(name));
@@ -39,22 +43,42 @@ export class EncryptedDirectory {
     }
   }
 
+  /** Also false after an I/O error, so that a file that cannot be read can be replaced. */
+  async hasIntactFile(name: string): Promise<boolean> {
+    try {
+      await this.readFile(name);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  /** Not atomic: an interrupted call leaves a file that is not intact. */
+  overwriteFile(name: string, bytes: Uint8Array): Promise<void> {
+    return this.encryptToPath(this.getPath(name), name, bytes);
+  }
+
   /** Keeps an intact file and replaces a damaged one. A partial write never has the final name. */
   async writeFile(name: string, bytes: Uint8Array): Promise<void> {
-    if (await this.readFileIfIntact(name)) return;
+    if (await this.hasIntactFile(name)) return;
 
-    const { crypto, fileSystem } = this.services;
+    const { fileSystem } = this.services;
     const path = this.getPath(name);
     const temporaryPath = `${path}.partial`;
-    await fileSystem.writeFile(temporaryPath, await crypto.encryptBytes(this.key, bytes, name));
+    await this.encryptToPath(temporaryPath, name, bytes);
     await fileSystem.deletePath(path);
     await fileSystem.movePath(temporaryPath, path);
   }
 
   async deleteFilesExcept(keptNames: ReadonlySet<string>): Promise<void> {
     const { fileSystem } = this.services;
-    for (const name of await fileSystem.listDirectory(this.directory)) {
+    for (const name of await this.listFileNames()) {
       if (!keptNames.has(name)) await fileSystem.deletePath(this.getPath(name));
     }
+  }
+
+  private async encryptToPath(path: string, name: string, bytes: Uint8Array): Promise<void> {
+    const { crypto, fileSystem } = this.services;
+    await fileSystem.writeFile(path, await crypto.encryptBytes(this.key, bytes, name));
   }
 }

@@ -20,6 +20,12 @@ export class FileStore {
     this.thumbnails = thumbnails;
   }
 
+  commitWithFileLock<Result>(
+    operation: (connection: Connection) => Promise<Result>,
+  ): Promise<Result> {
+    return this.runWithFileLock(() => this.database.commitChange(operation));
+  }
+
   /** Stores the drafts among `attachments`, then commits the rows that refer to them. */
   async commitWithFiles<Result>(
     attachments: readonly Attachment[],

@@ -1,17 +1,10 @@
-import type { Profile } from '@hearthfile/domain';
-import { chunk } from 'es-toolkit';
-
 import type { Connection } from '../database/Database';
 import { selectLiveRows, selectRows } from '../database/selectRows';
 import type { VaultRows } from '../database/tables';
-import { buildIndexStatements } from './buildIndexStatements';
-import { listSearchItems } from './listSearchItems';
+import { generateIndexBatches, type IndexedProfile } from './generateIndexBatches';
 import { storeSensitiveValues } from './sensitiveValues';
 
-/** Bounds the size of one parameter, and the time between two yields of the JavaScript thread. */
-const ITEMS_PER_STATEMENT = 250;
-
-interface IndexedProfile extends Pick<Profile, 'id' | 'name' | 'photoId'> {
+interface StoredProfile extends IndexedProfile {
   /** Null when the profile is not in the index. */
   indexedName: string | null;
 }
@@ -50,13 +43,9 @@ async function replaceEntries(
   rows: Partial<VaultRows>,
   profiles: readonly IndexedProfile[],
 ): Promise<void> {
-  const profileNamesById = new Map(profiles.map(({ id, name }) => [id, name]));
-  const photoIds = profiles.map(({ photoId }) => photoId);
-  const items = listSearchItems(rows).filter(({ target }) => !photoIds.includes(target.id));
-
   await removeFromSearchIndex(connection, listEntityIds(rows));
-  for (const itemBatch of chunk(items, ITEMS_PER_STATEMENT)) {
-    await connection.executeBatch(buildIndexStatements(itemBatch, profileNamesById));
+  for (const statements of generateIndexBatches(rows, profiles)) {
+    await connection.executeBatch(statements);
   }
 }
 
@@ -79,7 +68,7 @@ export async function updateSearchIndex(
   await storeSensitiveValues(connection, rows);
   if (listEntityIds(rows).length === 0) return;
 
-  const profiles = await selectRows<IndexedProfile>(connection, SELECT_PROFILES);
+  const profiles = await selectRows<StoredProfile>(connection, SELECT_PROFILES);
   const renamedProfiles = profiles.filter(
     ({ name, indexedName }) => indexedName !== null && indexedName !== name,
   );

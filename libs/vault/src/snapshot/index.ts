@@ -2,11 +2,9 @@ export type { BackupFile, LocalPoint, PointHeader, SavedShard } from './backupPo
 export type { BackupFailure, BackupState } from './backupStateRepository';
 export { buildItemTree, findParent, type VaultItem } from './itemTree';
 export type { RecoverableItem } from './recoverableItems';
-export type { StagingArea } from './restoreRepository';
 export type { ContentDigest, ShardDigest, Snapshot, VaultCounts } from './snapshotRepository';
 export {
   mergeShards,
-  omitDocuments,
   parseShard,
   SNAPSHOT_SCHEMA_VERSION,
   type SnapshotRows,
