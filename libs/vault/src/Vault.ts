@@ -43,6 +43,8 @@ export interface Vault {
   backupPoints: BackupPointRepository;
   /** `listener` runs after each committed change. Returns the function that unsubscribes. */
   subscribeToChanges(listener: () => void): () => void;
+  /** `listener` runs each time a statement reads a corrupt page, which opening does not detect. */
+  subscribeToCorruption(listener: () => void): () => void;
   close(): Promise<void>;
 }
 
@@ -60,6 +62,7 @@ export function createVault(context: VaultContext): Vault {
     backupState: createBackupStateRepository(context),
     backupPoints: createBackupPointRepository(context),
     subscribeToChanges: (listener) => context.database.subscribeToChanges(listener),
+    subscribeToCorruption: (listener) => context.database.subscribeToCorruption(listener),
     close: () => context.database.close(),
   };
 }

@@ -2,6 +2,7 @@ import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:f
 import { join } from 'node:path';
 
 import { buildDocument, buildRecord } from '@hearthfile/test/builders';
+import { corruptTable } from '@hearthfile/test/corruptTable';
 import { createTestPhone } from '@hearthfile/test/createTestPhone';
 import { createTestVault } from '@hearthfile/test/createTestVault';
 
@@ -49,6 +50,21 @@ it('opens an attachment after the root directory moved', async () => {
 
   const [document] = await movedVault.documents.listAttachments(profileId);
   expect(await movedVault.documents.readOriginal(document)).toEqual(draft.bytes);
+});
+
+it('reports a corrupt page when a statement reads it', async () => {
+  const { phone, vault } = await createTestVault();
+  const listener = jest.fn();
+  await corruptTable(phone, 'profiles');
+  await vault.close();
+  const reopenedVault = await openVault(phone.services);
+  reopenedVault.subscribeToCorruption(listener);
+
+  await expect(reopenedVault.profiles.listProfiles()).rejects.toMatchObject({
+    code: 'databaseUnreadable',
+  });
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 describe('when the device key is missing', () => {

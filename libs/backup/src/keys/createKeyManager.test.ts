@@ -78,6 +78,37 @@ it('keeps its own key when a point replaces a vault with content', async () => {
   expect(await newPhone.backup.keys.getRecoveryCode()).toBe(expectedCode);
 });
 
+describe('hasRecoveryCodeChanged after a restore with a recovery code', () => {
+  async function restoreWithCode(createPhone) {
+    const { oldPhone, pointId, keyId } = await createPhones();
+    const phone = await createPhone({ sameAccountAs: oldPhone, isKeySynced: false });
+    await phone.backup.keys.importRecoveryCode(await oldPhone.backup.keys.getRecoveryCode(), keyId);
+    await phone.backup.restoreVault(pointId);
+    await createPoint(phone);
+    return phone;
+  }
+
+  it('is false when the vault was empty', async () => {
+    const phone = await restoreWithCode(createBackupPhone);
+
+    expect(phone.getStatus().hasRecoveryCodeChanged).toBe(false);
+  });
+
+  it('is true when the vault had content', async () => {
+    const phone = await restoreWithCode(createFamilyPhone);
+
+    expect(phone.getStatus().hasRecoveryCodeChanged).toBe(true);
+  });
+
+  it('becomes false when the new code is saved', async () => {
+    const phone = await restoreWithCode(createFamilyPhone);
+
+    await phone.backup.keys.markKeySaved();
+
+    expect(phone.getStatus().hasRecoveryCodeChanged).toBe(false);
+  });
+});
+
 it('creates no key when the keychain cannot be read', async () => {
   const phone = await createFamilyPhone();
   await createPoint(phone);

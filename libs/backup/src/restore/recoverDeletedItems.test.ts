@@ -15,7 +15,7 @@ beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') }));
 
 async function recoverItems(phone, pointId, itemIds, options) {
   const deletedItems = await phone.backup.listDeletedItems(pointId);
-  await deletedItems.recoverDeletedItems(itemIds, options);
+  return deletedItems.recoverDeletedItems(itemIds, options);
 }
 
 async function listItemKinds(phone, pointId) {
@@ -180,4 +180,18 @@ it('recovers a record without its damaged file on request', async () => {
   await recoverItems(phone, pointId, [phone.recordId], { shouldSkipUnavailableDocuments: true });
 
   expect((await phone.vault.records.getRecordDetail(phone.recordId)).documents).toEqual([]);
+});
+
+it('does not count a skipped document as recovered', async () => {
+  const phone = await createFamilyPhone();
+  const { documents } = await phone.vault.records.getRecordDetail(phone.recordId);
+  await phone.vault.deletions.deleteRecord(phone.recordId);
+  const pointId = await createPoint(phone);
+  flipLastBit(findDocumentChunkPath(phone));
+
+  const recoveredCount = await recoverItems(phone, pointId, [phone.recordId, documents[0].id], {
+    shouldSkipUnavailableDocuments: true,
+  });
+
+  expect(recoveredCount).toBe(1);
 });

@@ -9,12 +9,12 @@ export async function recoverDeletedItems(
   point: OpenedPoint,
   itemIds: readonly string[],
   options: RestoreOptions,
-): Promise<void> {
+): Promise<number> {
   const { restores } = context.vault;
   const { documents } = await restores.planRecovery(point.rows, itemIds);
   const stagingArea = await openStagingArea(context);
   const skippedSha256s = await stageDocuments(context, point, stagingArea, documents, options);
 
   reportProgressOrCancel(options, { step: 'writingRows', completedCount: 0, totalCount: 0 });
-  await restores.recoverItems(point.rows, itemIds, skippedSha256s);
+  return restores.recoverItems(point.rows, itemIds, skippedSha256s);
 }

@@ -26,8 +26,8 @@ const HEADER_REFRESH_INTERVAL_MS = 300;
 /** The items of a point that are soft-deleted in the vault or absent from it. */
 export interface DeletedItems {
   items: RecoverableItem[];
-  /** Rejects with `RestoreError`. */
-  recoverDeletedItems(itemIds: readonly string[], options?: RestoreOptions): Promise<void>;
+  /** Resolves how many of `itemIds` were recovered. Rejects with `RestoreError`. */
+  recoverDeletedItems(itemIds: readonly string[], options?: RestoreOptions): Promise<number>;
 }
 
 /** Runs one backup or restore at a time, and publishes their state in `statusStore`. */

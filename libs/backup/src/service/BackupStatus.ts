@@ -37,6 +37,8 @@ export interface StoredStatus {
   canRemoveOtherBackups: boolean;
   /** Whether the key in use has a copy outside the keychain, or saving one was suggested. */
   keyState: 'notCreated' | 'notSaved' | 'prompted' | 'saved';
+  /** True while the user has saved another key, but not the one that opens the newest point. */
+  hasRecoveryCodeChanged: boolean;
 }
 
 export interface BackupStatus extends StoredStatus {
@@ -62,6 +64,7 @@ export const INITIAL_STATUS: BackupStatus = {
   restoreOffer: null,
   canRemoveOtherBackups: false,
   keyState: 'notCreated',
+  hasRecoveryCodeChanged: false,
   account: null,
   hasPasswordManager: false,
   isRunning: false,

@@ -25,6 +25,14 @@ function getKeyState({
   return promptedKeyIds.includes(keyId) ? 'prompted' : 'notSaved';
 }
 
+function hasRecoveryCodeChanged(
+  { savedKeyIds }: BackupState,
+  newestPoint: LocalPoint | undefined,
+): boolean {
+  if (!newestPoint || savedKeyIds.length === 0) return false;
+  return !savedKeyIds.includes(newestPoint.header.keyId);
+}
+
 function findRestoreOffer(
   points: readonly RestorePoint[],
   { answeredInstallationIds }: BackupState,
@@ -59,5 +67,6 @@ export async function readStoredStatus(
     restoreOffer: findRestoreOffer(restorePoints, state),
     canRemoveOtherBackups: newestUploadedPoint !== undefined || state.hasCompletedRestore,
     keyState: getKeyState(state),
+    hasRecoveryCodeChanged: hasRecoveryCodeChanged(state, newestPoint),
   };
 }

@@ -1,18 +1,28 @@
-import type { SqlDatabase } from '@hearthfile/device';
+import { isDeviceError, type SqlDatabase } from '@hearthfile/device';
 import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 export type Connection = Pick<SqlDatabase, 'execute' | 'executeBatch'>;
 
 type Operation<Result> = (connection: Connection) => Promise<Result>;
+type Listener = () => void;
+
+/** Returns the function that removes `listener`. */
+function addListener(listeners: Set<Listener>, listener: Listener): () => void {
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+  };
+}
 
 /**
  * Serializes all access to the one connection.
  * An operation must not call back into `Database`: it would wait for itself.
  */
 export class Database {
-  private readonly runExclusive = pLimit(1);
-  private readonly changeListeners = new Set<() => void>();
+  private readonly enqueueOperation = pLimit(1);
+  private readonly changeListeners = new Set<Listener>();
+  private readonly corruptionListeners = new Set<Listener>();
   private readonly connection: SqlDatabase;
 
   constructor(connection: SqlDatabase) {
@@ -47,14 +57,26 @@ export class Database {
     return result;
   }
 
-  subscribeToChanges(listener: () => void): () => void {
-    this.changeListeners.add(listener);
-    return () => {
-      this.changeListeners.delete(listener);
-    };
+  subscribeToChanges(listener: Listener): () => void {
+    return addListener(this.changeListeners, listener);
+  }
+
+  subscribeToCorruption(listener: Listener): () => void {
+    return addListener(this.corruptionListeners, listener);
   }
 
   close(): Promise<void> {
     return this.runExclusive(() => this.connection.close());
+  }
+
+  private async runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
+    try {
+      return await this.enqueueOperation(operation);
+    } catch (error) {
+      if (isDeviceError(error, 'databaseUnreadable')) {
+        this.corruptionListeners.forEach((listener) => listener());
+      }
+      throw error;
+    }
   }
 }

@@ -4,6 +4,7 @@ import { type StagingArea, StagingDirectory } from '../files/StagingDirectory';
 import type { VaultContext } from '../repositories/VaultContext';
 import { dropStagedIndex } from '../search/stagedSearchIndex';
 import { beginReplacement, type RowReplacement } from './beginReplacement';
+import { buildItemTree } from './itemTree';
 import { planRecovery } from './planRecovery';
 import { listRecoverableItems, type RecoverableItem } from './recoverableItems';
 import { selectVaultRows } from './selectVaultRows';
@@ -20,12 +21,15 @@ export interface RestoreRepository {
   listRecoverableItems(pointRows: SnapshotRows): Promise<RecoverableItem[]>;
   /** The rows that `recoverItems` would write. */
   planRecovery(pointRows: SnapshotRows, itemIds: readonly string[]): Promise<SnapshotRows>;
-  /** The file of each planned document must be stored, staged or in `skippedSha256s`. */
+  /**
+   * The file of each planned document must be stored, staged or in `skippedSha256s`.
+   * Resolves how many of `itemIds` were recovered.
+   */
   recoverItems(
     pointRows: SnapshotRows,
     itemIds: readonly string[],
     skippedSha256s: ReadonlySet<string>,
-  ): Promise<void>;
+  ): Promise<number>;
 }
 
 async function selectStoredRows(connection: Connection): Promise<SnapshotRows> {
@@ -62,6 +66,8 @@ export function createRestoreRepository(context: VaultContext): RestoreRepositor
         const rows = omitDocuments(plannedRows, skippedSha256s);
         await stagingDirectory.moveToOriginals(rows.documents);
         await writeRows(connection, toVaultRows(rows));
+        const recoveredItems = buildItemTree(rows);
+        return itemIds.filter((id) => recoveredItems.has(id)).length;
       });
     },
   };
