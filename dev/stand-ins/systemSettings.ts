@@ -5,11 +5,13 @@ import type { PhoneControls } from './phoneControls';
 export interface RecordingSystemSettings extends SystemSettings {
   /** The number of `openAppSettings` calls. */
   openCount: number;
+  isScreenKeptOn: boolean;
 }
 
 export function createSystemSettings(controls: PhoneControls): RecordingSystemSettings {
   const systemSettings: RecordingSystemSettings = {
     openCount: 0,
+    isScreenKeptOn: false,
 
     async openAppSettings() {
       systemSettings.openCount += 1;
@@ -17,6 +19,10 @@ export function createSystemSettings(controls: PhoneControls): RecordingSystemSe
 
     async getRegionCode() {
       return controls.regionCode;
+    },
+
+    async setScreenKeptOn(isKeptOn) {
+      systemSettings.isScreenKeptOn = isKeptOn;
     },
   };
   return systemSettings;

@@ -11,6 +11,7 @@ const SHARED_MODULES = [
   '@op-engineering/op-sqlite',
   '@react-native-community/datetimepicker',
   '@react-native-documents/picker',
+  '@sayem314/react-native-keep-awake',
   'react-native-biometrics',
   'react-native-blob-util',
   'react-native-gesture-handler',

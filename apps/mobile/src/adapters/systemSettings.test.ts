@@ -1,7 +1,12 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { I18nManager, Platform, Settings } from 'react-native';
 
 import { systemSettings } from './systemSettings';
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native', () => ({
   I18nManager: { getConstants: jest.fn() },
   Platform: {},
@@ -30,4 +35,16 @@ it.each([
   I18nManager.getConstants.mockReturnValue({ localeIdentifier });
 
   expect(await systemSettings.getRegionCode()).toBe(expectedRegionCode);
+});
+
+it('disables the screen timeout when isKeptOn is true', async () => {
+  await systemSettings.setScreenKeptOn(true);
+
+  expect(activateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+it('restores the screen timeout when isKeptOn is false', async () => {
+  await systemSettings.setScreenKeptOn(false);
+
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,5 @@
 import type { SystemSettings } from '@hearthfile/device';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { I18nManager, Linking, Platform, Settings } from 'react-native';
 
 const REGION_PATTERN = /[_-]([A-Z]{2})(?![A-Za-z])/;
@@ -20,5 +21,10 @@ export const systemSettings: SystemSettings = {
     const identifier = getLocaleIdentifier();
     const match = REGION_OVERRIDE_PATTERN.exec(identifier) ?? REGION_PATTERN.exec(identifier);
     return match?.[1]?.toUpperCase() ?? null;
+  },
+
+  async setScreenKeptOn(isKeptOn) {
+    if (isKeptOn) activateKeepAwake();
+    else deactivateKeepAwake();
   },
 };
