@@ -6,6 +6,7 @@ import { XMLValidator } from 'fast-xml-parser';
 
 import { APP_DIRECTORY, findCaptures, listProjectFiles, readProjectFile } from './projectFiles';
 
+const MODULES_DIRECTORY = '../../node_modules';
 const SOURCE_DIRECTORY = 'android/app/src/main';
 const MAIN_ACTIVITY_PATH = `${SOURCE_DIRECTORY}/java/app/hearthfile/MainActivity.kt`;
 
@@ -59,6 +60,13 @@ it('starts the headless task that JavaScript registers', () => {
   const [taskKey] = findCaptures(MAIN_ACTIVITY_PATH, /BACKGROUND_TASK_KEY = "(\w+)"/g);
 
   expect(readProjectFile('src/adapters/registerBackgroundTask.ts')).toContain(`'${taskKey}'`);
+});
+
+it('matches the message with which react-native-keychain reports a lost key', () => {
+  const [message] = findCaptures('src/adapters/keyStores.ts', /LOST_KEY_MESSAGE = '(.+)'/g);
+  const sourcePath = `${MODULES_DIRECTORY}/react-native-keychain/android/src/main/java/com/oblador/keychain/cipherStorage/CipherStorageBase.kt`;
+
+  expect(readProjectFile(sourcePath)).toContain(message);
 });
 
 it.each([

@@ -39,9 +39,9 @@ export interface BackupKey {
   keyBytes: Uint8Array;
 }
 
-/** Holds backup keys, one keychain item per key. An item is never overwritten or deleted. */
+/** Holds backup keys, one keychain item per key. A readable item is never overwritten or deleted. */
 export interface KeyStore {
-  /** Resolves null when the key is absent, and rejects when the keychain cannot be read. */
+  /** Resolves null when the key is absent or permanently lost. Any other failed read rejects. */
   get(keyId: string): Promise<BackupKey | null>;
   create(): Promise<BackupKey>;
   importKey(keyBytes: Uint8Array): Promise<BackupKey>;

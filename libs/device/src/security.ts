@@ -18,7 +18,7 @@ export interface Crypto {
 
 /** Holds the key of the local vault. That key never leaves this device. */
 export interface DeviceKeyStore {
-  /** Resolves null when no key was stored, and rejects when the keychain cannot be read. */
+  /** Resolves null when the key is absent or permanently lost. Any other failed read rejects. */
   getDeviceKey(): Promise<Uint8Array | null>;
   saveDeviceKey(key: Uint8Array): Promise<void>;
 }

@@ -18,6 +18,10 @@ jest.mock('react-native-quick-base64', () =>
 jest.mock('react-native-quick-crypto', () => jest.requireActual('node:crypto'));
 
 const KEY = new Uint8Array(32).fill(7);
+const LOST_KEY_ERROR = createNativeError(
+  'E_INTERNAL_ERROR',
+  'Decryption failed: Authentication tag verification failed.',
+);
 
 beforeEach(() => {
   // As on iOS, a query finds only the items whose cloudSync equals its own.
@@ -56,6 +60,26 @@ it('rejects when the keychain cannot be read', async () => {
   getGenericPassword.mockRejectedValue(createNativeError('E_STORAGE_ACCESS_ERROR', 'I/O error'));
 
   await expect(deviceKeyStore.getDeviceKey()).rejects.toThrow('I/O error');
+});
+
+it('rejects on a transient Keystore error that has the code of a lost key', async () => {
+  getGenericPassword.mockRejectedValue(createNativeError('E_INTERNAL_ERROR', 'Keystore is busy'));
+
+  await expect(deviceKeyStore.getDeviceKey()).rejects.toThrow('Keystore is busy');
+});
+
+it('resolves null when the Keystore key of the device key is lost', async () => {
+  getGenericPassword.mockRejectedValue(LOST_KEY_ERROR);
+
+  expect(await deviceKeyStore.getDeviceKey()).toBeNull();
+});
+
+it('rewrites an imported backup key whose Keystore key is lost', async () => {
+  getGenericPassword.mockRejectedValueOnce(LOST_KEY_ERROR);
+
+  const { keyId } = await keyStore.importKey(KEY);
+
+  expect(await keyStore.get(keyId)).toEqual({ keyId, keyBytes: KEY });
 });
 
 it('rejects when the keychain does not store the key', async () => {

@@ -8,14 +8,25 @@ import { quickCrypto } from './quickCrypto';
 const ACCOUNT_NAME = 'Hearthfile';
 const DEVICE_KEY_QUERY = { service: 'app.hearthfile.device-key' };
 
+/**
+ * When an item's Android Keystore key is lost, the library generates another, and every read of the
+ * item rejects with this message. The error code is the same as that of a transient failure.
+ */
+const LOST_KEY_MESSAGE = 'Authentication tag verification failed';
+
 /** A read without `cloudSync` does not find a synchronized item. Android ignores the option. */
 function buildBackupKeyQuery(keyId: string): Keychain.BaseOptions {
   return { service: `app.hearthfile.backup-key.${keyId}`, cloudSync: true };
 }
 
 async function readKey(query: Keychain.BaseOptions): Promise<Uint8Array | null> {
-  const item = await Keychain.getGenericPassword(query);
-  return item ? toByteArray(item.password) : null;
+  try {
+    const item = await Keychain.getGenericPassword(query);
+    return item ? toByteArray(item.password) : null;
+  } catch (error) {
+    if (String(error).includes(LOST_KEY_MESSAGE)) return null;
+    throw error;
+  }
 }
 
 async function writeKey(
