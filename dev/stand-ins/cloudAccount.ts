@@ -13,9 +13,8 @@ export function createCloudAccount(controls: PhoneControls): CloudAccount {
     },
 
     async requestConsent() {
-      if (!controls.shouldAcceptPrompts) return false;
-      controls.hasDriveConsent = true;
-      return true;
+      controls.hasDriveConsent = controls.shouldAcceptPrompts;
+      return controls.hasDriveConsent;
     },
   };
 }

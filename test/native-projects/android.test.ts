@@ -69,6 +69,23 @@ it('matches the message with which react-native-keychain reports a lost key', ()
   expect(readProjectFile(sourcePath)).toContain(message);
 });
 
+describe('the Google Sign-In patch', () => {
+  const source = readProjectFile(
+    `${MODULES_DIRECTORY}/@react-native-google-signin/google-signin/android/src/main/java/com/reactnativegooglesignin/RNGoogleSigninModule.java`,
+  );
+
+  it('disables the consent screen of a token request', () => {
+    expect(source).toContain('putBoolean(SHOULD_RECOVER, false)');
+  });
+
+  it('rejects with the code that the adapter expects', () => {
+    const adapterPath = 'src/adapters/android/createGoogleAccount.ts';
+    const [code] = findCaptures(adapterPath, /CONSENT_REQUIRED_CODE = '(\w+)'/g);
+
+    expect(source).toContain(`reject("${code}"`);
+  });
+});
+
 it.each([
   ['light', 'values'],
   ['dark', 'values-night'],

@@ -29,7 +29,10 @@ export interface CloudAccountStatus {
 
 export interface CloudAccount {
   getAccountStatus(): Promise<CloudAccountStatus>;
-  /** Shows the account and consent prompts. Resolves false when the user cancels. */
+  /**
+   * Disconnects the current account, then shows the account and consent prompts.
+   * Resolves false when the user cancels, which leaves `isConsentRequired` true.
+   */
   requestConsent(): Promise<boolean>;
 }
 

@@ -5,6 +5,9 @@ import { getErrorCode } from '../getErrorCode';
 
 const DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 
+/** The patched `getTokens` rejects with this code instead of opening the consent screen. */
+const CONSENT_REQUIRED_CODE = 'CONSENT_REQUIRED';
+
 interface GoogleAccount extends CloudAccount {
   getAccessToken(): Promise<string>;
   discardAccessToken(token: string): Promise<void>;
@@ -43,15 +46,22 @@ export function createGoogleAccount(): GoogleAccount {
     async getAccessToken() {
       if (!hasDriveScope()) throw new DeviceError('unavailable', `${DRIVE_SCOPE} is not granted`);
 
-      // Without this check, getTokens would open a consent screen in the middle of a backup.
+      // getTokens has no error code for an account that was removed from the phone.
       const response = await GoogleSignin.signInSilently().catch(throwUnavailable);
-      isSignInRequired = response.type !== 'success';
-      if (isSignInRequired) {
+      if (response.type !== 'success') {
+        isSignInRequired = true;
         throw new DeviceError('unavailable', `signInSilently returned ${response.type}`);
       }
 
-      const { accessToken } = await GoogleSignin.getTokens().catch(throwUnavailable);
-      return accessToken;
+      // signInSilently succeeds from its cache after a revocation, so only a token proves consent.
+      try {
+        const { accessToken } = await GoogleSignin.getTokens();
+        isSignInRequired = false;
+        return accessToken;
+      } catch (error) {
+        if (getErrorCode(error) === CONSENT_REQUIRED_CODE) isSignInRequired = true;
+        throwUnavailable(error);
+      }
     },
 
     async discardAccessToken(token) {
