@@ -8,6 +8,7 @@ export interface DriveEntry {
 /**
  * A flat directory in the user's own cloud drive.
  * Every method can reject with `unavailable`, `refused`, `driveFull` or `timeout`.
+ * iCloud Drive keeps a local copy, so it can also reject with `diskFull`.
  */
 export interface CloudDrive {
   list(): Promise<DriveEntry[]>;

@@ -26,6 +26,10 @@ const OVER_QUOTA_FILE = {
   isUploaded: false,
   uploadErrorCode: 'NSCocoaErrorDomain:4354',
 };
+const NOT_AUTHENTICATED_FILE = {
+  ...OVER_QUOTA_FILE,
+  uploadErrorCode: 'NSFileProviderErrorDomain:-1000',
+};
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -91,6 +95,43 @@ it('writes again once the quota error is gone', async () => {
   expect(ICloudModule.writeFile).toHaveBeenLastCalledWith('b.chunk', 'AP8Q');
 });
 
+it('omits a file with an authentication error from the listing', async () => {
+  ICloudModule.queryFiles.mockResolvedValue([NOT_AUTHENTICATED_FILE]);
+
+  expect(await createICloudDrive().list()).toEqual([]);
+});
+
+it('rejects a put with unavailable after a listing shows an authentication error', async () => {
+  const drive = createICloudDrive();
+  ICloudModule.queryFiles.mockResolvedValue([NOT_AUTHENTICATED_FILE]);
+  await drive.list();
+
+  await expect(drive.put('b.chunk', new Uint8Array(1))).rejects.toMatchObject({
+    code: 'unavailable',
+  });
+});
+
+it('lists an uploaded file despite a stale upload error', async () => {
+  ICloudModule.queryFiles.mockResolvedValue([{ ...NOT_AUTHENTICATED_FILE, isUploaded: true }]);
+
+  expect(await createICloudDrive().list()).toEqual([
+    { name: 'a.chunk', byteSize: 500_000, isUploaded: true },
+  ]);
+});
+
+it.each(['NSCocoaErrorDomain:4355', 'NSFileProviderErrorDomain:-1004', 'NSURLErrorDomain:-1009'])(
+  'lists a file with the network error %s as not uploaded',
+  async (uploadErrorCode) => {
+    ICloudModule.queryFiles.mockResolvedValue([
+      { ...UPLOADED_FILE, isUploaded: false, uploadErrorCode },
+    ]);
+
+    expect(await createICloudDrive().list()).toEqual([
+      { name: 'a.chunk', byteSize: 500_000, isUploaded: false },
+    ]);
+  },
+);
+
 it('decodes the base64 of a file', async () => {
   ICloudModule.readFile.mockResolvedValue('AP8Q');
 
@@ -102,6 +143,8 @@ it.each([
   ['NSCocoaErrorDomain:260', 'notFound'],
   ['NSCocoaErrorDomain:4353', 'notFound'],
   ['NSCocoaErrorDomain:4355', 'unavailable'],
+  ['NSCocoaErrorDomain:640', 'diskFull'],
+  ['NSPOSIXErrorDomain:28', 'diskFull'],
   ['NSCocoaErrorDomain:257', 'refused'],
 ])('maps the error %s to %s', async (nativeCode, expectedCode) => {
   ICloudModule.readFile.mockRejectedValue(createNativeError(nativeCode));

@@ -15,16 +15,20 @@ const TIMEOUT_MS = 30_000;
 /** Smaller files, such as manifests, stay on the device so that reading them needs no download. */
 const MIN_EVICTION_BYTE_SIZE = 64 * 1024;
 
+const NOT_AUTHENTICATED_CODE = 'NSFileProviderErrorDomain:-1000';
+
 const DEVICE_ERROR_CODES: Partial<Record<string, DeviceErrorCode>> = {
   noContainer: 'unavailable',
+  [NOT_AUTHENTICATED_CODE]: 'unavailable',
   'NSCocoaErrorDomain:4': 'notFound', // NSFileNoSuchFileError
   'NSCocoaErrorDomain:260': 'notFound', // NSFileReadNoSuchFileError
+  'NSCocoaErrorDomain:640': 'diskFull', // NSFileWriteOutOfSpaceError
   'NSCocoaErrorDomain:4353': 'notFound', // NSUbiquitousFileUnavailableError
   'NSCocoaErrorDomain:4354': 'driveFull', // NSUbiquitousFileNotUploadedDueToQuotaError
   'NSCocoaErrorDomain:4355': 'unavailable', // NSUbiquitousFileUbiquityServerNotAvailable
-  'NSFileProviderErrorDomain:-1000': 'unavailable', // notAuthenticated
   'NSFileProviderErrorDomain:-1003': 'driveFull', // insufficientQuota
   'NSFileProviderErrorDomain:-1004': 'unavailable', // serverUnreachable
+  'NSPOSIXErrorDomain:28': 'diskFull', // ENOSPC
   'NSURLErrorDomain:-1009': 'unavailable', // NSURLErrorNotConnectedToInternet
 };
 
@@ -51,6 +55,10 @@ interface ICloudModule {
 
 const iCloudModule: ICloudModule = NativeModules.ICloudModule;
 
+function toDeviceErrorCode(nativeCode: string): DeviceErrorCode {
+  return DEVICE_ERROR_CODES[nativeCode] ?? 'refused';
+}
+
 async function callModule<Result>(call: () => Promise<Result>): Promise<Result> {
   try {
     return await withTimeout(call, TIMEOUT_MS);
@@ -60,12 +68,16 @@ async function callModule<Result>(call: () => Promise<Result>): Promise<Result> 
     }
     const nativeCode = getErrorCode(cause);
     const message = `The iCloud call failed with code ${nativeCode}`;
-    throw new DeviceError(DEVICE_ERROR_CODES[nativeCode] ?? 'refused', message, { cause });
+    throw new DeviceError(toDeviceErrorCode(nativeCode), message, { cause });
   }
 }
 
-function isOverQuota({ isUploaded, uploadErrorCode = '' }: ICloudFile): boolean {
-  return !isUploaded && DEVICE_ERROR_CODES[uploadErrorCode] === 'driveFull';
+/** Whether the user must sign in or free space. iCloud retries a network error by itself. */
+function isUploadBlocked({ isUploaded, uploadErrorCode = '' }: ICloudFile): boolean {
+  if (isUploaded) return false;
+  return (
+    uploadErrorCode === NOT_AUTHENTICATED_CODE || toDeviceErrorCode(uploadErrorCode) === 'driveFull'
+  );
 }
 
 /** Without eviction, the phone would store every document twice. */
@@ -77,16 +89,16 @@ function evictUploadedFiles(files: ICloudFile[]): void {
 }
 
 export function createICloudDrive(): CloudDrive {
-  // iCloud reports its quota only on a waiting file. `list` must still resolve, for a restore.
-  let isDriveFull = false;
+  // iCloud reports these errors only on a waiting file. `list` must still resolve, for a restore.
+  let blockingErrorCode: string | undefined;
 
   return {
     async list() {
       const iCloudFiles = await callModule(() => iCloudModule.queryFiles());
       // The metadata query does not yet include a file that was just written.
       const localFiles = await callModule(() => iCloudModule.listLocalFiles());
-      const overQuotaFiles = iCloudFiles.filter(isOverQuota);
-      isDriveFull = overQuotaFiles.length > 0;
+      const blockedFiles = iCloudFiles.filter(isUploadBlocked);
+      blockingErrorCode = blockedFiles[0]?.uploadErrorCode;
       evictUploadedFiles(iCloudFiles);
 
       const entries = [
@@ -95,11 +107,14 @@ export function createICloudDrive(): CloudDrive {
       ];
       const uniqueEntries = uniqBy(entries, ({ name }) => name);
       // The backup calls `put` again for an unlisted file, and that rejection reports the cause.
-      return differenceBy(uniqueEntries, overQuotaFiles, ({ name }) => name);
+      return differenceBy(uniqueEntries, blockedFiles, ({ name }) => name);
     },
 
     async put(name, bytes) {
-      if (isDriveFull) throw new DeviceError('driveFull', `iCloud has no quota left for ${name}`);
+      if (blockingErrorCode) {
+        const message = `iCloud uploads are blocked by code ${blockingErrorCode}`;
+        throw new DeviceError(toDeviceErrorCode(blockingErrorCode), message);
+      }
       await callModule(() => iCloudModule.writeFile(name, fromByteArray(bytes)));
     },
 
