@@ -8,7 +8,9 @@ import { APP_DIRECTORY, findCaptures, listProjectFiles, readProjectFile } from '
 
 const MODULES_DIRECTORY = '../../node_modules';
 const SOURCE_DIRECTORY = 'android/app/src/main';
+const MANIFEST_PATH = `${SOURCE_DIRECTORY}/AndroidManifest.xml`;
 const MAIN_ACTIVITY_PATH = `${SOURCE_DIRECTORY}/java/app/hearthfile/MainActivity.kt`;
+const SERVICE_PATH = `${SOURCE_DIRECTORY}/java/app/hearthfile/BackgroundTaskService.kt`;
 
 const xmlPaths = listProjectFiles('android', /\.xml$/);
 
@@ -47,7 +49,7 @@ it('defines the icon that notifications use', () => {
   expect(listResources()).toContain(`drawable/${iconName}`);
 });
 
-it.each(findCaptures(`${SOURCE_DIRECTORY}/AndroidManifest.xml`, /android:name="\.(\w+)"/g))(
+it.each(findCaptures(MANIFEST_PATH, /android:name="\.(\w+)"/g))(
   'defines the manifest class %s',
   (className) => {
     const source = readProjectFile(`${SOURCE_DIRECTORY}/java/app/hearthfile/${className}.kt`);
@@ -57,9 +59,19 @@ it.each(findCaptures(`${SOURCE_DIRECTORY}/AndroidManifest.xml`, /android:name="\
 );
 
 it('starts the headless task that JavaScript registers', () => {
-  const [taskKey] = findCaptures(MAIN_ACTIVITY_PATH, /BACKGROUND_TASK_KEY = "(\w+)"/g);
+  const [taskKey] = findCaptures(SERVICE_PATH, /TASK_KEY = "(\w+)"/g);
 
   expect(readProjectFile('src/adapters/registerBackgroundTask.ts')).toContain(`'${taskKey}'`);
+});
+
+it('declares the service that MainActivity starts', () => {
+  const [className] = findCaptures(MAIN_ACTIVITY_PATH, /startService\(Intent\(this, (\w+)::/g);
+
+  expect(findCaptures(MANIFEST_PATH, /<service\s+android:name="\.(\w+)"/g)).toEqual([className]);
+});
+
+it('declares the permission for the wake lock of HeadlessJsTaskService', () => {
+  expect(findCaptures(MANIFEST_PATH, /"android\.permission\.(\w+)" \/>/g)).toContain('WAKE_LOCK');
 });
 
 it('matches the message with which react-native-keychain reports a lost key', () => {

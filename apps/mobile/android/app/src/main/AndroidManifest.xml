@@ -6,6 +6,7 @@
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
     <uses-permission android:name="android.permission.USE_BIOMETRIC" />
+    <uses-permission android:name="android.permission.WAKE_LOCK" />
 
     <!-- The system's camera app takes the photo, and refuses if CAMERA is declared but not granted. -->
     <uses-permission android:name="android.permission.CAMERA" tools:node="remove" />
@@ -58,6 +59,8 @@
                 <category android:name="android.intent.category.LAUNCHER" />
             </intent-filter>
         </activity>
+
+        <service android:name=".BackgroundTaskService" android:exported="false" />
 
         <!-- Without this service, ML Kit's metrics transport finds no backend and drops its events. -->
         <service
