@@ -1,5 +1,5 @@
 import { DeviceError, isDeviceError } from '@hearthfile/device';
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { delay, randomInt } from 'es-toolkit';
 import pLimit from 'p-limit';
 
@@ -18,6 +18,8 @@ export interface GoogleDriveOptions {
   /** Removes a rejected token from the cache that `getAccessToken` reads. */
   discardAccessToken(token: string): Promise<void>;
   baseUrl?: string;
+  /** Replaces the default transport of axios. */
+  adapter?: AxiosAdapter;
 }
 
 interface DriveRequest extends Pick<AxiosRequestConfig, 'params' | 'responseType'> {
@@ -36,6 +38,7 @@ export type RequestSender = (
 
 export function createRequestSender(options: GoogleDriveOptions): RequestSender {
   const httpClient = axios.create({
+    adapter: options.adapter,
     baseURL: options.baseUrl ?? DEFAULT_BASE_URL,
     // XMLHttpRequest enforces this natively. JavaScript timers stop in the background on Android.
     timeout: TIMEOUT_MS,
