@@ -1,7 +1,12 @@
 import type { DeviceServices } from '@hearthfile/device';
 
-/** `single` fails one call. `kill` fails every later call too, so no error handler has an effect. */
-type FaultMode = 'single' | 'kill';
+type FaultMode =
+  /** One call fails. */
+  | 'single'
+  /** Every later call fails too, so no error handler has an effect. */
+  | 'kill'
+  /** One drive or file call takes effect and then fails, as after a timeout. */
+  | 'lostResponse';
 
 type AsyncMethods = Record<string, (...parameters: unknown[]) => Promise<unknown>>;
 
@@ -29,6 +34,7 @@ export function injectFault(
   for (const service of [services.cloudDrive, services.fileSystem] as unknown as AsyncMethods[]) {
     for (const [methodName, method] of Object.entries(service)) {
       service[methodName] = async (...parameters) => {
+        if (mode === 'lostResponse') return method(...parameters).finally(throwIfFaulty);
         throwIfFaulty();
         return method(...parameters);
       };

@@ -5,6 +5,7 @@ import type { BackupContext } from '../BackupContext';
 import { deleteInstallationFiles } from '../drive/deleteInstallationFiles';
 import type { Listing } from '../drive/listing';
 import { createBackupCipher } from '../format/BackupCipher';
+import { formatManifestName } from '../format/fileNames';
 import { listUnsavedFiles } from './listUnsavedFiles';
 import { selectExpiredPoints } from './retention';
 
@@ -15,10 +16,12 @@ async function prunePoints(
   { services, vault, drive, keys }: BackupContext,
   listing: Listing,
 ): Promise<void> {
-  const expiredPoints = selectExpiredPoints(await vault.backupPoints.listPoints(), getToday());
-  await vault.backupPoints.removePoints(expiredPoints.map((point) => point.sequence));
+  const { installationId, stagedPointId } = await vault.backupState.getState();
+  const expiredSequences = selectExpiredPoints(await vault.backupPoints.listPoints(), getToday())
+    .map((point) => point.sequence)
+    .filter((sequence) => formatManifestName(installationId, sequence) !== stagedPointId);
+  await vault.backupPoints.removePoints(expiredSequences);
 
-  const { installationId } = await vault.backupState.getState();
   const cipher = await createBackupCipher(
     services.crypto,
     await keys.loadCurrentKey(),
@@ -34,7 +37,7 @@ async function prunePoints(
 
 export async function deleteStagedData({ vault }: BackupContext): Promise<void> {
   await vault.restores.deleteUnusedData();
-  await vault.backupState.updateState(() => ({ stagedOn: null }));
+  await vault.backupState.updateState(() => ({ stagedOn: null, stagedPointId: null }));
 }
 
 /** Purges and prunes. `listing` must show every file of `newestPoint` uploaded. */

@@ -5,6 +5,7 @@ import { differenceBy, xor } from 'es-toolkit';
 import type { BackupContext, TransferProgress } from '../BackupContext';
 import { isFileStored, type Listing, omitEntries } from '../drive/listing';
 import { createBackupCipher } from '../format/BackupCipher';
+import { formatManifestName } from '../format/fileNames';
 import { uploadSnapshot } from './uploadSnapshot';
 import { reservePoint, writePoint } from './writePoint';
 
@@ -14,16 +15,16 @@ export interface BackupOptions {
   onProgress(progress: TransferProgress): void;
 }
 
-/** Whether the rows or the hidden categories differ from those of `newestPoint`. */
-export async function hasUnsavedChanges(
+/** Whether `newestPoint` is corrupt, or its rows or hidden categories differ from the vault's. */
+export async function isBackupPending(
   { vault, settings }: BackupContext,
   newestPoint: LocalPoint | undefined,
 ): Promise<boolean> {
   if (await vault.snapshots.hasPendingChanges()) return true;
-  return (
-    newestPoint !== undefined &&
-    xor(newestPoint.hiddenCategories, settings.getHiddenCategories()).length > 0
-  );
+  if (!newestPoint) return false;
+  if (xor(newestPoint.hiddenCategories, settings.getHiddenCategories()).length > 0) return true;
+  const { installationId, corruptPointIds } = await vault.backupState.getState();
+  return corruptPointIds.includes(formatManifestName(installationId, newestPoint.sequence));
 }
 
 async function isNewPointDue(
@@ -33,7 +34,7 @@ async function isNewPointDue(
   shouldWriteDailyPoint: boolean,
 ): Promise<boolean> {
   const [newestPoint] = points;
-  if (await hasUnsavedChanges(context, newestPoint)) return true;
+  if (await isBackupPending(context, newestPoint)) return true;
   // With no change and no point, the vault never held anything.
   if (!newestPoint) return false;
   if (newestPoint.header.keyId !== keyId) return true;

@@ -16,8 +16,7 @@ function isClockUnreliable(points: readonly LocalPoint[], today: IsoDate): boole
 /** Returns the points that the retention policy no longer keeps. `points` is newest first. */
 export function selectExpiredPoints(points: readonly LocalPoint[], today: IsoDate): LocalPoint[] {
   const maxAgeDays = isClockUnreliable(points, today) ? Infinity : RETENTION_DAYS;
-  const isWithinMaxAge = ({ header }: LocalPoint): boolean =>
-    countDaysBetween(header.localDate, today) <= maxAgeDays;
+  const isWithinMaxAge = (date: IsoDate): boolean => countDaysBetween(date, today) <= maxAgeDays;
 
   const uploadedPoints = points.filter((point) => point.isUploaded);
   const uploadPendingPoints = takeWhile(points, (point) => !point.isUploaded);
@@ -28,8 +27,10 @@ export function selectExpiredPoints(points: readonly LocalPoint[], today: IsoDat
   const retainedPoints = new Set([
     ...uploadPendingPoints,
     ...recentPoints,
-    ...dailyPoints.filter(isWithinMaxAge),
-    ...preRestorePoints.filter(isWithinMaxAge),
+    ...dailyPoints.filter(({ header }) => isWithinMaxAge(header.localDate)),
+    ...preRestorePoints.filter(({ header, replacedOn }) =>
+      isWithinMaxAge(replacedOn ?? header.localDate),
+    ),
   ]);
   return points.filter((point) => !retainedPoints.has(point));
 }

@@ -156,6 +156,16 @@ describe('invariant 4: every backup repairs', () => {
 
     expect(await countRecords(await restoreOnNewPhone(phone, pointId))).toBe(1);
   });
+
+  it('makes a backup pending when a restore finds the newest point corrupt', async () => {
+    const phone = await createFamilyPhone();
+    const pointId = await createPoint(phone);
+    flipLastBit(findShardChunkPath(phone));
+
+    await expect(phone.backup.restoreVault(pointId)).rejects.toThrow('corrupt');
+
+    expect(getBackupPhase(phone.getStatus())).toBe('pending');
+  });
 });
 
 describe('invariant 5: no pending change is lost', () => {
@@ -189,6 +199,20 @@ describe('invariant 5: no pending change is lost', () => {
     await phone.backup.backUpNow();
 
     expect(getBackupPhase(phone.getStatus())).toBe('pending');
+  });
+
+  it('starts no backup until a running restore has ended', async () => {
+    const phone = await createFamilyPhone();
+    const pointId = await createPoint(phone);
+    const events = [];
+    phone.backup.statusStore.subscribe(({ isRunning }) => isRunning && events.push('backup'));
+
+    await Promise.all([
+      phone.backup.restoreVault(pointId, { onProgress: () => events.push('restore') }),
+      phone.backup.backUpNow(),
+    ]);
+
+    expect(events.join(' ')).toMatch(/^(restore )+(backup ?)+$/);
   });
 
   it('runs concurrent requests one at a time', async () => {

@@ -1,4 +1,5 @@
-import { rmSync, truncateSync } from 'node:fs';
+import { rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { basename } from 'node:path';
 
 import { DeviceError } from '@hearthfile/device';
 import {
@@ -20,6 +21,8 @@ import {
 } from '@hearthfile/test/backup';
 import { buildDocument, buildProfile } from '@hearthfile/test/builders';
 
+import { createBackupCipher } from '../format/BackupCipher';
+import { getInstallationId } from '../format/fileNames';
 import { getBackupPhase } from '../service/BackupStatus';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') }));
@@ -118,6 +121,20 @@ describe('invariant 12: one damaged document blocks no other data', () => {
     });
     expect(await countRecords(phone)).toBe(0);
     expect(await listCorruptPointIds(phone)).toHaveLength(corruptPointCount);
+  });
+
+  it('stops for a chunk with a valid tag and the wrong SHA-256', async () => {
+    const oldPhone = await createFamilyPhone();
+    const { phone, pointId } = await createNewPhone(oldPhone);
+    const key = await oldPhone.backup.keys.loadCurrentKey();
+    const cipher = await createBackupCipher(phone.services.crypto, key, getInstallationId(pointId));
+    const chunkPath = findDocumentChunkPath(phone);
+    const otherBytes = new Uint8Array(PASSPORT_SCAN.bytes.length);
+    writeFileSync(chunkPath, await cipher.encryptBytes(otherBytes, basename(chunkPath)));
+
+    await expect(phone.backup.restoreVault(pointId)).rejects.toMatchObject({
+      failure: { documents: [{ reason: 'corrupt' }] },
+    });
   });
 
   it('restores everything else on request', async () => {

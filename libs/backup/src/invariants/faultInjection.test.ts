@@ -15,7 +15,7 @@ import { buildDocument } from '@hearthfile/test/builders';
 
 import { getBackupPhase } from '../service/BackupStatus';
 
-const FAULT_MODES = ['single', 'kill'];
+const FAULT_MODES = ['single', 'kill', 'lostResponse'];
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') }));
 

@@ -7,7 +7,6 @@ import {
   relaunchPhone,
 } from '@hearthfile/test/backup';
 import { buildDocument, buildEvent, buildProfile, buildRecord } from '@hearthfile/test/builders';
-import { noop } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { formatManifestName } from '../format/fileNames';
@@ -66,10 +65,12 @@ const ACTIONS = {
   advanceClock: (_phone, index) => advanceDays(pickItem(DAY_COUNTS, index)),
   relaunchApp: async (phone) => Object.assign(phone, await relaunchPhone(phone)),
   async restorePoint(phone, index) {
+    const isOutage = ['signedOut', 'refuse'].includes(phone.controls.cloudMode);
+    if (!isOutage) await phone.backup.loadRestorePoints();
     const point = pickItem(phone.getStatus().restorePoints, index);
-    // A restore is expected to fail during an outage.
-    if (point)
-      await phone.backup.restoreVault(point.id, { canProceedWithoutBackup: true }).catch(noop);
+    if (!point) return;
+    const restore = phone.backup.restoreVault(point.id, { canProceedWithoutBackup: true });
+    await (isOutage ? expect(restore).rejects.toThrow('driveUnavailable') : restore);
   },
 };
 

@@ -80,6 +80,37 @@ describe('invariant 3: an installation deletes only files with its own id', () =
     expect(await countRecords(await restoreOnNewPhone(newPhone, newPointId))).toBe(1);
   });
 
+  describe('after a removal that was interrupted between the manifests and the chunks', () => {
+    async function interruptRemoval() {
+      const { oldPhone, pointId, oldInstallationId } = await createOldPhone();
+      const newPhone = await restoreOnNewPhone(oldPhone, pointId);
+      const { delete: deleteFile } = newPhone.services.cloudDrive;
+      jest
+        .spyOn(newPhone.services.cloudDrive, 'delete')
+        .mockImplementationOnce(deleteFile)
+        .mockRejectedValueOnce(new DeviceError('timeout', 'delete'));
+      await expect(newPhone.backup.removeOtherBackups(oldInstallationId)).rejects.toThrow('delete');
+      return { oldPhone, oldInstallationId, newPhone: await relaunchPhone(newPhone) };
+    }
+
+    it('deletes the remaining chunks in the next run', async () => {
+      const { newPhone, oldInstallationId } = await interruptRemoval();
+
+      await newPhone.backup.resumeBackup();
+
+      expect(listDriveFiles(newPhone).map(getInstallationId)).not.toContain(oldInstallationId);
+    });
+
+    it('keeps a point that the other phone has written since', async () => {
+      const { oldPhone, newPhone } = await interruptRemoval();
+      const pointId = await createPoint(oldPhone);
+
+      await newPhone.backup.resumeBackup();
+
+      expect(await countRecords(await restoreOnNewPhone(oldPhone, pointId))).toBe(1);
+    });
+  });
+
   it('refuses to remove its own backups', async () => {
     const { oldPhone, oldInstallationId } = await createOldPhone();
 
@@ -124,6 +155,27 @@ describe('invariant 13: an empty listing proves nothing', () => {
     await newPhone.backup.resumeBackup();
 
     expect(newPhone.getStatus().restoreOffer).toMatchObject({ id: pointId, header: null });
+  });
+
+  it('loads the earlier points when the newest manifest times out', async () => {
+    const { oldPhone, pointId } = await createOldPhone();
+    await addRecord(oldPhone);
+    const newestPointId = await createPoint(oldPhone);
+    const newPhone = await createBackupPhone({ sameAccountAs: oldPhone });
+    const { get } = newPhone.services.cloudDrive;
+    jest
+      .spyOn(newPhone.services.cloudDrive, 'get')
+      .mockImplementation((name) =>
+        name === newestPointId ? Promise.reject(new DeviceError('timeout', 'get')) : get(name),
+      );
+    await newPhone.backup.resumeBackup();
+
+    await expect(newPhone.backup.loadRestorePoints()).rejects.toThrow('get');
+
+    expect(newPhone.getStatus().restorePoints[1]).toMatchObject({
+      id: pointId,
+      state: 'available',
+    });
   });
 
   it('remembers a declined offer after a relaunch, and still lists the points', async () => {

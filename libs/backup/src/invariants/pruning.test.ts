@@ -89,7 +89,7 @@ describe('invariant 7: retention counts only uploaded points', () => {
     expect(listDriveFiles(phone).filter((name) => name.endsWith('.manifest'))).toHaveLength(11);
   });
 
-  it('lets no number of waiting points evict an uploaded one', async () => {
+  it('prunes nothing while the newest point waits to upload', async () => {
     const phone = await createFamilyPhone();
     const pointId = await createPoint(phone);
     phone.controls.cloudMode = 'uploadPending';
@@ -97,6 +97,46 @@ describe('invariant 7: retention counts only uploaded points', () => {
     await createPoints(phone, 11);
 
     expect(await countRecords(await restoreOnNewPhone(phone, pointId))).toBe(1);
+  });
+
+  it('keeps the state before a restore for 180 days from that restore', async () => {
+    const phone = await createFamilyPhone();
+    const pointId = await createPoint(phone);
+    advanceDays(170);
+    await phone.backup.restoreVault(pointId);
+    await createPoint(phone);
+    advanceDays(20);
+
+    await createPoints(phone, 10);
+
+    expect(listDriveFiles(phone)).toContain(pointId);
+  });
+});
+
+describe('the oldest of 10 points, after a restore from it failed', () => {
+  async function failRestore() {
+    const { phone } = await createPhoneAboutToPruneScan();
+    const pointId = listOwnPoints(phone).at(-1).id;
+    jest.spyOn(phone.services.cloudDrive, 'get').mockRejectedValueOnce(new Error('offline'));
+    await expect(phone.backup.restoreVault(pointId)).rejects.toThrow('unexpected');
+    return { phone, pointId };
+  }
+
+  it('is kept for a retry', async () => {
+    const { phone, pointId } = await failRestore();
+
+    await createPoints(phone, 1);
+
+    await expect(phone.backup.restoreVault(pointId)).resolves.toBeUndefined();
+  });
+
+  it('is pruned after a week without a retry', async () => {
+    const { phone, pointId } = await failRestore();
+    advanceDays(8);
+
+    await createPoints(phone, 2);
+
+    expect(listDriveFiles(phone)).not.toContain(pointId);
   });
 });
 

@@ -158,6 +158,17 @@ describe('invariant 10: the current state is backed up first, without pruning', 
     expect(listOwnPoints(phone)).toHaveLength(11);
   });
 
+  it('needs no upload when the point of an earlier day holds the current state', async () => {
+    const { phone, pointId } = await createPhoneWithUnsavedRecord();
+    await createPoint(phone);
+    advanceDays(1);
+    phone.controls.cloudMode = 'full';
+
+    await phone.backup.restoreVault(pointId);
+
+    expect(await countRecords(phone)).toBe(1);
+  });
+
   it('does not back up an empty vault', async () => {
     const phone = await createFamilyPhone();
 

@@ -1,4 +1,5 @@
 import { DeviceError } from '@hearthfile/device';
+import { getToday } from '@hearthfile/domain';
 import type { LocalPoint } from '@hearthfile/vault';
 import { delay } from 'es-toolkit';
 
@@ -37,7 +38,7 @@ async function createCompleteBackup(
 ): Promise<void> {
   reportProgressOrCancel(options, { step: 'backingUp', completedCount: 0, totalCount: 0 });
   const listing = await createBackup(context, await context.drive.listFiles(), {
-    shouldWriteDailyPoint: true,
+    shouldWriteDailyPoint: false,
     onProgress: (progress) => reportProgressOrCancel(options, { step: 'backingUp', ...progress }),
   });
 
@@ -67,5 +68,10 @@ export async function backUpBeforeRestore(
 
   // After a failed backup, the newest point is still the closest one to the replaced state.
   const [newestPoint] = await vault.backupPoints.listPoints();
-  if (newestPoint) await vault.backupPoints.updatePoint({ ...newestPoint, isPreRestore: true });
+  if (!newestPoint) return;
+  await vault.backupPoints.updatePoint({
+    ...newestPoint,
+    isPreRestore: true,
+    replacedOn: getToday(),
+  });
 }

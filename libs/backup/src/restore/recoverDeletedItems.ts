@@ -1,7 +1,7 @@
 import type { BackupContext } from '../BackupContext';
 import type { OpenedPoint } from './openPoint';
 import { reportProgressOrCancel, type RestoreOptions } from './RestoreOptions';
-import { openStagingArea, stageDocuments } from './stageDocuments';
+import { stageDocuments } from './stageDocuments';
 
 /** Recovers the items with their files, revisions and missing parents. Nothing else changes. */
 export async function recoverDeletedItems(
@@ -12,8 +12,7 @@ export async function recoverDeletedItems(
 ): Promise<number> {
   const { restores } = context.vault;
   const { documents } = await restores.planRecovery(point.rows, itemIds);
-  const stagingArea = await openStagingArea(context);
-  const skippedSha256s = await stageDocuments(context, point, stagingArea, documents, options);
+  const skippedSha256s = await stageDocuments(context, point, documents, options);
 
   reportProgressOrCancel(options, { step: 'writingRows', completedCount: 0, totalCount: 0 });
   return restores.recoverItems(point.rows, itemIds, skippedSha256s);

@@ -6,7 +6,7 @@ import { logFailure } from '../logFailure';
 import { backUpBeforeRestore } from './backUpBeforeRestore';
 import { type OpenedPoint, openPoint } from './openPoint';
 import { reportProgressOrCancel, type RestoreOptions } from './RestoreOptions';
-import { openStagingArea, stageDocuments } from './stageDocuments';
+import { stageDocuments } from './stageDocuments';
 
 /** Resolves the SHA-256 of each file that was unavailable, whose documents are omitted. */
 async function replaceVaultContents(
@@ -15,11 +15,9 @@ async function replaceVaultContents(
   options: RestoreOptions,
 ): Promise<Set<string>> {
   const { vault } = context;
-  const stagingArea = await openStagingArea(context);
   const replacement = vault.restores.beginReplacement(point.rows);
   try {
-    const { documents } = point.rows;
-    const skippedSha256s = await stageDocuments(context, point, stagingArea, documents, options);
+    const skippedSha256s = await stageDocuments(context, point, point.rows.documents, options);
 
     const isVaultEmpty = await vault.snapshots.isEmpty();
     if (isVaultEmpty) {

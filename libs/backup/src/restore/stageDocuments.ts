@@ -1,5 +1,5 @@
 import { isDeviceError } from '@hearthfile/device';
-import { getToday, type VaultDocument } from '@hearthfile/domain';
+import type { VaultDocument } from '@hearthfile/domain';
 import { buildItemTree, findParent, type SnapshotRows, type StagingArea } from '@hearthfile/vault';
 import { countBy, uniqBy } from 'es-toolkit';
 
@@ -14,12 +14,6 @@ import {
   type UnavailableDocument,
 } from './RestoreFailure';
 import { reportProgressOrCancel, type RestoreOptions } from './RestoreOptions';
-
-/** Records the date, so that a later backup can delete the files of an abandoned attempt. */
-export async function openStagingArea({ vault }: BackupContext): Promise<StagingArea> {
-  await vault.backupState.updateState(() => ({ stagedOn: getToday() }));
-  return vault.restores.openStagingArea();
-}
 
 /** Resolves null on success. Rejects for a failure that is not particular to this document. */
 async function stageDocument(
@@ -76,10 +70,11 @@ function listVisibleDocuments(
 export async function stageDocuments(
   context: BackupContext,
   point: OpenedPoint,
-  stagingArea: StagingArea,
   documents: readonly VaultDocument[],
   options: RestoreOptions,
 ): Promise<Set<string>> {
+  const stagingArea = await context.vault.restores.openStagingArea();
+
   const distinctDocuments = uniqBy(documents, (document) => document.sha256);
   const visibleDocuments = listVisibleDocuments(point.rows, documents);
   const visibleCountsBySha256 = countBy(visibleDocuments, (document) => document.sha256);

@@ -5,7 +5,10 @@ import {
   createBackupPhone,
   createFamilyPhone,
   createPoint,
+  findShardChunkPath,
+  flipLastBit,
   listOwnPoints,
+  runDuringUpload,
 } from '@hearthfile/test/backup';
 import { waitForIdleDatabase } from '@hearthfile/test/waitForIdleDatabase';
 import { noop } from 'es-toolkit';
@@ -85,6 +88,26 @@ describe('the schedule', () => {
     },
   );
 
+  it('invariant 5: backs up again 60 s after a change during a backup', async () => {
+    const phone = await createFamilyPhone();
+    runDuringUpload(phone, () => addRecord(phone));
+    await phone.backup.start();
+
+    await advanceSeconds(phone, 60);
+
+    expect(listOwnPoints(phone)).toHaveLength(2);
+  });
+
+  it('invariant 4: writes a point 30 s after a restore found the newest one corrupt', async () => {
+    const phone = await createStartedPhone();
+    flipLastBit(findShardChunkPath(phone));
+    await expect(phone.backup.restoreVault(listOwnPoints(phone)[0].id)).rejects.toThrow('corrupt');
+
+    await advanceSeconds(phone, 30);
+
+    expect(listOwnPoints(phone).map((point) => point.state)).toEqual(['available', 'corrupt']);
+  });
+
   it('does not retry in the background', async () => {
     const phone = await createFamilyPhone({ cloudMode: 'signedOut' });
     await phone.backup.start();
@@ -126,6 +149,18 @@ describe('the status', () => {
     await Promise.all([phone.backup.backUpNow(), advanceSeconds(phone, 30)]);
 
     expect(phone.getStatus().pauseReason).toBe('timeout');
+  });
+
+  it('requires consent after the run whose drive call found it revoked', async () => {
+    const phone = await createFamilyPhone({ cloudProvider: 'googleDrive', hasDriveConsent: true });
+    jest.spyOn(phone.services.cloudDrive, 'list').mockImplementation(async () => {
+      phone.controls.hasDriveConsent = false;
+      throw new DeviceError('unavailable', 'status 401');
+    });
+
+    await phone.backup.backUpNow();
+
+    expect(phone.getStatus().account.isConsentRequired).toBe(true);
   });
 
   it('stays paused throughout a retry that fails', async () => {

@@ -1,11 +1,12 @@
+import { getToday } from '@hearthfile/domain';
 import type { RecoverableItem, Vault } from '@hearthfile/vault';
 import { noop, throttle } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import type { BackupContext, BackupServices, HiddenCategoriesSetting } from '../BackupContext';
-import { deleteInstallationFiles } from '../drive/deleteInstallationFiles';
 import { DriveClient } from '../drive/DriveClient';
+import { removeInstallation } from '../engine/removeInstallation';
 import { CorruptFileError } from '../format/CorruptFileError';
 import { createKeyManager, type KeyManager } from '../keys/createKeyManager';
 import { logFailure } from '../logFailure';
@@ -136,7 +137,7 @@ export class BackupService {
           'canRemoveOtherBackups is false: no uploaded point and no completed restore',
         );
       }
-      await deleteInstallationFiles(drive, await drive.listFiles(), installationId, new Set());
+      await removeInstallation(this.context, await drive.listFiles(), installationId);
       await drive.listFiles();
       await this.refreshStatus();
     });
@@ -160,11 +161,17 @@ export class BackupService {
   ): Promise<Result> {
     return this.runExclusive(async () => {
       try {
+        await this.context.vault.backupState.updateState(() => ({
+          stagedOn: getToday(),
+          stagedPointId: pointId,
+        }));
         return await operation();
       } catch (cause) {
         const failure = toRestoreFailure(cause);
         if (cause instanceof CorruptFileError) await markPointCorrupt(this.context, pointId, cause);
         if (failure.code !== 'canceled') await logFailure(this.context.vault, 'restore', cause);
+        // The attempt may have found a file to repair, or written a point that waits to upload.
+        this.schedule.handleRunEnd(true);
         throw new RestoreError(failure, { cause });
       } finally {
         await this.refreshStatus();

@@ -1,6 +1,6 @@
 import { isDeviceError } from '@hearthfile/device';
 import type { BackupState, LocalPoint, PointHeader } from '@hearthfile/vault';
-import { groupBy, noop, orderBy, union, uniqBy } from 'es-toolkit';
+import { groupBy, noop, orderBy, sortBy, union, uniqBy } from 'es-toolkit';
 
 import type { BackupContext } from '../BackupContext';
 import { RECENT_POINT_COUNT } from '../engine/retention';
@@ -14,7 +14,7 @@ export type RestorePointState =
   | 'corrupt'
   | 'notSynced'
   | 'newerVersion'
-  /** Another phone's point whose manifest was not requested yet. */
+  /** Another phone's point whose manifest was not requested yet, or could not be downloaded. */
   | 'notLoaded';
 
 export interface RestorePoint extends PointReference {
@@ -88,7 +88,11 @@ export class RestorePointIndex {
 
   /** Loads the headers of all other phones, newest first, calling `onLoad` after each. */
   async loadAllHeaders(onLoad: () => void): Promise<void> {
-    await this.context.drive.runTransfers(await this.listOtherPhonesPoints(), async ({ id }) => {
+    // A failure stops the remaining transfers, so a manifest that failed before is requested last.
+    const references = sortBy(await this.listOtherPhonesPoints(), [
+      ({ id }) => Number(this.summariesById.has(id)),
+    ]);
+    await this.context.drive.runTransfers(references, async ({ id }) => {
       await this.loadHeader(id);
       onLoad();
     });
@@ -120,7 +124,12 @@ export class RestorePointIndex {
 
   private async loadHeader(pointId: string): Promise<void> {
     if (this.summariesById.get(pointId)?.header) return;
-    this.summariesById.set(pointId, await this.downloadSummary(pointId));
+    try {
+      this.summariesById.set(pointId, await this.downloadSummary(pointId));
+    } catch (error) {
+      this.summariesById.set(pointId, { state: 'notLoaded', header: null });
+      throw error;
+    }
   }
 
   private async downloadSummary(pointId: string): Promise<ManifestSummary> {

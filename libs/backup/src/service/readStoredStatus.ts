@@ -2,7 +2,7 @@ import type { BackupState, LocalPoint } from '@hearthfile/vault';
 import { orderBy, uniqBy } from 'es-toolkit';
 
 import type { BackupContext } from '../BackupContext';
-import { hasUnsavedChanges } from '../engine/createBackup';
+import { isBackupPending } from '../engine/createBackup';
 import type { StoredStatus } from './BackupStatus';
 import type { RestorePoint, RestorePointIndex } from './RestorePointIndex';
 
@@ -10,7 +10,7 @@ async function getStoredPhase(
   context: BackupContext,
   newestPoint: LocalPoint | undefined,
 ): Promise<StoredStatus['storedPhase']> {
-  if (await hasUnsavedChanges(context, newestPoint)) return 'pending';
+  if (await isBackupPending(context, newestPoint)) return 'pending';
   if (!newestPoint) return 'nothingToBackUp';
   return newestPoint.isUploaded ? 'backedUp' : 'waitingToUpload';
 }

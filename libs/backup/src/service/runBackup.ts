@@ -1,9 +1,11 @@
+import { noop } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { BackupContext, TransferProgress } from '../BackupContext';
 import { cleanUpAfterBackup } from '../engine/cleanUpAfterBackup';
 import { confirmUploads } from '../engine/confirmUploads';
 import { type BackupOptions, createBackup } from '../engine/createBackup';
+import { resumeRemovals } from '../engine/removeInstallation';
 import { logFailure } from '../logFailure';
 import { type BackupStatus, toPauseReason } from './BackupStatus';
 import type { RestorePointIndex } from './RestorePointIndex';
@@ -16,17 +18,25 @@ interface RunContext extends BackupContext {
   refreshStatus(): Promise<void>;
 }
 
-/** Lists, uploads, confirms and cleans up. Resolves whether the newest point is uploaded. */
-async function synchronizeDrive(context: RunContext, options: RunOptions): Promise<boolean> {
-  const { services, statusStore } = context;
+async function refreshAccount({ services, statusStore }: RunContext): Promise<void> {
   statusStore.setState({
     account: await services.cloudAccount.getAccountStatus(),
     hasPasswordManager: await services.passwordManager.isAvailable(),
   });
+}
 
+/** Lists, uploads, confirms and cleans up. Resolves whether the newest point is uploaded. */
+async function synchronizeDrive(context: RunContext, options: RunOptions): Promise<boolean> {
+  const { vault, statusStore } = context;
+  // The vault is backed up even if a cleanup fails, and the next run repeats it.
+  const logCleanupFailure = (error: unknown): Promise<void> => logFailure(vault, 'cleanup', error);
+
+  await refreshAccount(context);
   const initialListing = await context.drive.listFiles();
   await context.pointIndex.loadOfferedHeaders();
   await context.refreshStatus();
+  // Before the upload, which may need the space.
+  await resumeRemovals(context, initialListing).catch(logCleanupFailure);
 
   // A retry stays paused until an upload succeeds, so the paused notice does not flicker.
   const onProgress = (progress: TransferProgress): void =>
@@ -37,10 +47,7 @@ async function synchronizeDrive(context: RunContext, options: RunOptions): Promi
   const uploadedPoint = await confirmUploads(context, listing);
   if (!uploadedPoint) return false;
 
-  // The vault is backed up even if this fails, and the next run repeats it.
-  await cleanUpAfterBackup(context, listing, uploadedPoint).catch((error: unknown) =>
-    logFailure(context.vault, 'cleanup', error),
-  );
+  await cleanUpAfterBackup(context, listing, uploadedPoint).catch(logCleanupFailure);
   return true;
 }
 
@@ -55,6 +62,8 @@ export async function runBackup(context: RunContext, options: RunOptions): Promi
     outcome = { pauseReason: null, isUploadPending: !isUploaded };
   } catch (error) {
     await logFailure(context.vault, 'backup', error);
+    // A failed drive call can be the first sign that consent was revoked.
+    await refreshAccount(context).catch(noop);
     outcome = { pauseReason: toPauseReason(error) };
   }
   await context.refreshStatus();

@@ -27,6 +27,8 @@ export interface LocalPoint {
   isUploaded: boolean;
   /** Whether the point holds a state that a restore replaced. */
   isPreRestore: boolean;
+  /** The day of that restore, which can be later than `header.localDate`. */
+  replacedOn?: IsoDate;
 }
 
 /** A file on the drive. */

@@ -23,12 +23,16 @@ export interface BackupState {
   promptedKeyIds: string[];
   /** Other phones whose restore offer the user has answered. */
   answeredInstallationIds: string[];
+  /** Other phones whose backups the user removed, until every file of theirs is deleted. */
+  pendingRemovalIds: string[];
   corruptPointIds: string[];
   /** This installation's drive files that failed verification and were not uploaded again. */
   corruptFileNames: string[];
   hasCompletedRestore: boolean;
-  /** The day on which an unfinished restore last downloaded files. */
+  /** The day of the last attempt of an unfinished restore. */
   stagedOn: IsoDate | null;
+  /** The point of that attempt. Pruning keeps it for a retry. */
+  stagedPointId: string | null;
   /** Oldest first. */
   failures: BackupFailure[];
 }
@@ -46,10 +50,12 @@ const DEFAULT_STATE: Omit<BackupState, 'installationId'> = {
   savedKeyIds: [],
   promptedKeyIds: [],
   answeredInstallationIds: [],
+  pendingRemovalIds: [],
   corruptPointIds: [],
   corruptFileNames: [],
   hasCompletedRestore: false,
   stagedOn: null,
+  stagedPointId: null,
   failures: [],
 };
 
