@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { useVaultMutation } from '../app/vaultQueries';
 import { useAppNavigation } from '../navigation/routes';
+import { KeyBanner } from './key/KeyBanner';
 import { RecoveryCodeSuggestion } from './key/RecoveryCodeSuggestion';
-import { UnsavedKeyBanner } from './key/UnsavedKeyBanner';
 import { RestoreOfferRow } from './RestoreOfferRow';
 import { PausedBanner } from './status/PausedBanner';
 import { SuggestionCard } from './SuggestionCard';
@@ -18,7 +18,7 @@ export function BackupNotices(): ReactNode {
   return (
     <>
       <PausedBanner />
-      <UnsavedKeyBanner />
+      <KeyBanner />
       {offer ? (
         <SuggestionCard
           action={{

@@ -5,7 +5,9 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../navigation/routes';
-import { UnsavedKeyBanner } from './key/UnsavedKeyBanner';
+import { useSwitchAccountAction } from './account/driveAccountActions';
+import { SwitchAccountRow } from './account/SwitchAccountRow';
+import { KeyBanner } from './key/KeyBanner';
 import { BackUpNowRow } from './status/BackUpNowRow';
 import { BackupStatusRow } from './status/BackupStatusRow';
 import { PausedBanner } from './status/PausedBanner';
@@ -16,11 +18,12 @@ export function BackupSettings(): ReactNode {
   const navigation = useAppNavigation();
   const phase = useBackupStatus(getBackupPhase);
   const pointCount = useBackupStatus((status) => status.restorePoints.length);
+  const switchAccountAction = useSwitchAccountAction();
   return (
     <>
       <PausedBanner />
       <SkippedFilesBanner />
-      <UnsavedKeyBanner />
+      <KeyBanner />
       <Card>
         {phase !== 'paused' && <BackupStatusRow />}
         <BackUpNowRow />
@@ -35,6 +38,7 @@ export function BackupSettings(): ReactNode {
           title="Recovery code"
           onPress={() => navigation.navigate('RecoveryCode')}
         />
+        {switchAccountAction && <SwitchAccountRow action={switchAccountAction} />}
       </Card>
     </>
   );

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { useVaultMutation } from '../app/vaultQueries';
 import { useAppNavigation } from '../navigation/routes';
+import { useConnectDriveAction } from './account/driveAccountActions';
 import { useBackup, useBackupStatus } from './useBackup';
-import { useConnectDriveAction } from './useConnectDriveAction';
 
 /** The buttons of First run, which depend on whether the drive shows another phone's backups. */
 export function FirstRunActions({ onStart }: { onStart: () => void }): ReactNode {

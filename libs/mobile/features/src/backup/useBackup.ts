@@ -13,7 +13,7 @@ const DRIVE_NAMES = { iCloudDrive: 'iCloud Drive', googleDrive: 'Google Drive' }
 export const BackupServiceContext = createContext<BackupService | null>(null);
 
 export function useBackup(): BackupService {
-  return useRequiredContext(BackupServiceContext, 'BackupProvider');
+  return useRequiredContext(BackupServiceContext, 'VaultProvider');
 }
 
 export function useBackupStatus<Slice>(selectSlice: (status: BackupStatus) => Slice): Slice {
@@ -23,5 +23,11 @@ export function useBackupStatus<Slice>(selectSlice: (status: BackupStatus) => Sl
 export function useDriveName(): string {
   return useBackupStatus(({ account }) =>
     account ? DRIVE_NAMES[account.provider] : 'cloud drive',
+  );
+}
+
+export function useIsGoogleDriveConnected(): boolean {
+  return useBackupStatus(
+    ({ account }) => account?.provider === 'googleDrive' && !account.isConsentRequired,
   );
 }

@@ -17,6 +17,7 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: Action;
+  secondaryAction?: Action;
   children?: ReactNode;
 }
 
@@ -28,6 +29,7 @@ export function EmptyState({
   title,
   message,
   action,
+  secondaryAction,
   children,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
@@ -43,7 +45,12 @@ export function EmptyState({
         </Text>
       </View>
       {children}
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.actions}>
+          <Button {...action} />
+          {secondaryAction && <Button variant="plain" {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -58,4 +65,5 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.xxl,
   },
   texts: { width: '100%', maxWidth: 300, gap: spacing.sm },
+  actions: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.sm },
 }));

@@ -1,4 +1,4 @@
-import type { DeletedItems } from '@hearthfile/backup';
+import type { DeletedItems, RestoreFailure } from '@hearthfile/backup';
 import { formatCount, getRecordType } from '@hearthfile/domain';
 import { Button, CardList, CheckboxRow, createStyles, IconTile, Text } from '@hearthfile/ui';
 import type { VaultItem } from '@hearthfile/vault';
@@ -15,6 +15,11 @@ import { useRestoreTask } from '../restore/useRestoreTask';
 import { groupDeletedItems } from './groupDeletedItems';
 import { toggleItem } from './toggleItem';
 
+function hasAvailableItem(selectedIds: readonly string[], failure: RestoreFailure | null): boolean {
+  const unavailableDocuments = failure?.code === 'documentsUnavailable' ? failure.documents : [];
+  return selectedIds.some((id) => !unavailableDocuments.some((document) => document.id === id));
+}
+
 export function DeletedItemPicker({ deletedItems }: { deletedItems: DeletedItems }): ReactNode {
   const styles = useStyles();
   const resetToHome = useResetToHome();
@@ -23,10 +28,18 @@ export function DeletedItemPicker({ deletedItems }: { deletedItems: DeletedItems
   const selectionLabel = formatCount(selectedIds.length, 'item');
   const recovery = useRestoreTask(
     (options) => deletedItems.recoverDeletedItems(selectedIds, options),
-    () => resetToHome(`Brought back ${selectionLabel}`),
+    (recoveredCount) => resetToHome(`Brought back ${formatCount(recoveredCount, 'item')}`),
   );
-  if (recovery.hasStarted)
-    return <RestoreTaskView task={recovery} title={`Bringing back ${selectionLabel}`} />;
+  if (recovery.hasStarted) {
+    const canSkip = hasAvailableItem(selectedIds, recovery.failure);
+    return (
+      <RestoreTaskView
+        task={recovery}
+        title={`Bringing back ${selectionLabel}`}
+        skipLabel={canSkip ? 'Bring back the rest' : undefined}
+      />
+    );
+  }
 
   const listedItems = sections.flatMap(({ data }) => data.map(({ item }) => item));
   const hasSelection = selectedIds.length > 0;

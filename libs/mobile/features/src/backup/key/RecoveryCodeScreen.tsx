@@ -4,6 +4,7 @@ import {
   EmptyState,
   ScreenScrollView,
   ScreenTitle,
+  Text,
   useShowToast,
 } from '@hearthfile/ui';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -15,7 +16,7 @@ import { useVaultMutation } from '../../app/vaultQueries';
 import { Page } from '../../common/Page';
 import { useLockMethod } from '../../lock/useLockMethod';
 import { useAppNavigation } from '../../navigation/routes';
-import { useBackup } from '../useBackup';
+import { useBackup, useBackupStatus } from '../useBackup';
 import { RecoveryCodeCard } from './RecoveryCodeCard';
 import { useRecoveryCodePrinting, useRecoveryCodeReveal } from './useRecoveryCode';
 
@@ -71,6 +72,7 @@ function RecoveryCodeActions({ code }: { code: string }): ReactNode {
   const navigation = useAppNavigation();
   const { keys } = useBackup();
   const showToast = useShowToast();
+  const hasPasswordManager = useBackupStatus((status) => status.hasPasswordManager);
   const printing = useRecoveryCodePrinting();
   const confirmation = useVaultMutation(
     () => keys.markKeySaved(),
@@ -81,6 +83,12 @@ function RecoveryCodeActions({ code }: { code: string }): ReactNode {
   );
   return (
     <>
+      {/* Android's print preview is a system activity, which the lock gate cannot cover. */}
+      {hasPasswordManager && (
+        <Text variant="caption" color="textMuted" align="center">
+          Close the print preview afterwards: it doesn’t lock.
+        </Text>
+      )}
       <Button
         icon={Printer}
         label="Print"

@@ -13,8 +13,11 @@ export function RecoveryCodeSuggestion(): ReactNode {
   const { keys } = useBackup();
   const dismissal = useVaultMutation(() => keys.markKeyPrompted());
   const isVisible = useBackupStatus(
-    ({ hasPasswordManager, keyState, lastBackupAt }) =>
-      !hasPasswordManager && keyState === 'notSaved' && lastBackupAt !== null,
+    ({ hasPasswordManager, hasRecoveryCodeChanged, keyState, lastBackupAt }) =>
+      !hasPasswordManager &&
+      !hasRecoveryCodeChanged &&
+      keyState === 'notSaved' &&
+      lastBackupAt !== null,
   );
   if (!isVisible) return null;
 

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { useToday } from '../../app/useToday';
 import { useVaultQuery } from '../../app/vaultQueries';
 import { formatBackupDay, formatVaultCounts } from '../describeBackup';
+import { ChangedCodeBanner } from '../key/ChangedCodeBanner';
 import { useBackup, useBackupStatus, useDriveName } from '../useBackup';
 import type { PhoneBackups } from './groupRestorePoints';
 
@@ -60,6 +61,7 @@ function PhoneComparison({ phone }: { phone: PhoneBackups }): ReactNode {
   const styles = useStyles();
   const today = useToday();
   const hasOwnBackup = useBackupStatus(({ lastBackupAt }) => lastBackupAt !== null);
+  const hasCodeChanged = useBackupStatus((status) => status.hasRecoveryCodeChanged);
   const { data: counts } = useVaultQuery(['counts'], (vault) => vault.snapshots.countContents());
   const header = phone.points.find((point) => point.header)?.header;
   return (
@@ -78,6 +80,7 @@ function PhoneComparison({ phone }: { phone: PhoneBackups }): ReactNode {
           value="Now"
         />
       </Card>
+      {hasCodeChanged && <ChangedCodeBanner />}
       {!hasOwnBackup && (
         <Banner
           tone="warning"

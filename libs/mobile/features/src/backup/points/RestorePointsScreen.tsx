@@ -9,32 +9,20 @@ import {
   ScreenTitle,
   Skeleton,
 } from '@hearthfile/ui';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useState } from 'react';
 
 import { useToday } from '../../app/useToday';
 import { Page } from '../../common/Page';
-import { useBackup, useBackupStatus, useDriveName } from '../useBackup';
-import { useConnectDriveAction } from '../useConnectDriveAction';
+import { useConnectDriveAction, useSwitchAccountAction } from '../account/driveAccountActions';
+import { useBackupStatus, useDriveName } from '../useBackup';
 import { describeRestorePoint } from './describeRestorePoint';
 import { groupByPeriod, groupByPhone } from './groupRestorePoints';
 import { RemoveBackupsRow } from './RemoveBackupsRow';
 import { RestoreSheet } from './RestoreSheet';
-
-/** Loads the points into the status store, and reloads when `pauseReason` or the offer changes. */
-function useLoadRestorePoints(): UseQueryResult<null> {
-  const backup = useBackup();
-  const pauseReason = useBackupStatus((status) => status.pauseReason);
-  const offerId = useBackupStatus((status) => status.restoreOffer?.id);
-  return useQuery({
-    queryKey: ['restorePoints', pauseReason, offerId],
-    queryFn: () => backup.loadRestorePoints().then(() => null),
-    staleTime: 0,
-    gcTime: 0,
-  });
-}
+import { useLoadRestorePoints } from './useLoadRestorePoints';
 
 export function RestorePointsScreen(): ReactNode {
   const today = useToday();
@@ -86,6 +74,7 @@ export function RestorePointsScreen(): ReactNode {
 
 function EmptyPointList({ query }: { query: UseQueryResult }): ReactNode {
   const driveName = useDriveName();
+  const switchAccountAction = useSwitchAccountAction();
   if (query.isFetching) return <Skeleton />;
   if (query.isError) return <DriveError query={query} />;
   return (
@@ -94,11 +83,13 @@ function EmptyPointList({ query }: { query: UseQueryResult }): ReactNode {
       title="No backups found yet"
       message={`On a new phone, they can take a few minutes to show up. Use the same ${driveName} account as before.`}
       action={{ label: 'Look again', onPress: () => void query.refetch() }}
+      secondaryAction={switchAccountAction}
     />
   );
 }
 
 function DriveError({ query, isBanner }: { query: UseQueryResult; isBanner?: boolean }): ReactNode {
+  const switchAccountAction = useSwitchAccountAction();
   const content = {
     icon: CloudOff,
     title: `Can’t reach your ${useDriveName()}`,
@@ -108,6 +99,6 @@ function DriveError({ query, isBanner }: { query: UseQueryResult; isBanner?: boo
   return isBanner ? (
     <Banner tone="warning" {...content} />
   ) : (
-    <EmptyState palette="warning" {...content} />
+    <EmptyState palette="warning" {...content} secondaryAction={switchAccountAction} />
   );
 }

@@ -71,16 +71,22 @@ const FAILURE_TEXTS = {
 
 interface RestoreFailureViewProps {
   failure: RestoreFailure;
+  skipLabel?: string;
   onRetry: (consents?: RestoreConsents) => void;
 }
 
-export function RestoreFailureView({ failure, onRetry }: RestoreFailureViewProps): ReactNode {
+export function RestoreFailureView({
+  failure,
+  skipLabel,
+  onRetry,
+}: RestoreFailureViewProps): ReactNode {
   if (failure.code === 'keyMissing')
     return <MissingKeyView keyId={failure.keyId} onRetry={() => onRetry()} />;
   if (failure.code === 'documentsUnavailable') {
     return (
       <UnavailableDocumentsView
         documents={failure.documents}
+        skipLabel={skipLabel}
         onRetry={() => onRetry()}
         onSkip={() => onRetry({ shouldSkipUnavailableDocuments: true })}
       />

@@ -16,5 +16,7 @@ export function RestoreScreen({ route }: ScreenProps<'Restore'>): ReactNode {
   const startTask = useEffectEvent(task.startTask);
   useEffect(() => startTask(), []);
 
-  return <RestoreTaskView task={task} title="Restoring your vault" />;
+  return (
+    <RestoreTaskView task={task} title="Restoring your vault" skipLabel="Restore everything else" />
+  );
 }

@@ -11,6 +11,8 @@ interface RestoreTaskViewProps {
   task: RestoreTask;
   title: string;
   message?: string;
+  /** The label of the button that skips unavailable documents. Without it, none is shown. */
+  skipLabel?: string;
 }
 
 /** A full screen that shows the progress or the failure of `task`. */
@@ -18,9 +20,14 @@ export function RestoreTaskView({
   task,
   title,
   message = 'Nothing on this phone changes until every file has been checked.',
+  skipLabel,
 }: RestoreTaskViewProps): ReactNode {
   const navigation = useAppNavigation();
-  if (task.failure) return <RestoreFailureView failure={task.failure} onRetry={task.startTask} />;
+  if (task.failure) {
+    return (
+      <RestoreFailureView failure={task.failure} skipLabel={skipLabel} onRetry={task.startTask} />
+    );
+  }
 
   const isWriting = task.progress?.step === 'writingRows';
   return (
@@ -35,7 +42,7 @@ export function RestoreTaskView({
       }
     >
       <ScreenScrollView>
-        <EmptyState icon={CloudDownload} title={title} message={message}>
+        <EmptyState icon={CloudDownload} title={title} message={`Keep Hearthfile open. ${message}`}>
           <ProgressBar {...describeProgress(task.progress)} />
         </EmptyState>
       </ScreenScrollView>

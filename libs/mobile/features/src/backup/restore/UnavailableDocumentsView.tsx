@@ -16,21 +16,28 @@ const BADGES = {
   skipped: { label: 'Not in backup', tone: 'neutral' },
 } satisfies Record<UnavailabilityReason, { label: string; tone: Tone }>;
 
+function getAdvice({ canStillSync, canSkip }: { canStillSync: boolean; canSkip: boolean }): string {
+  if (canStillSync) return 'Files can take a while to reach a new phone, so try again soon.';
+  return canSkip
+    ? 'You can still restore everything else.'
+    : 'Another backup may have a good copy.';
+}
+
 interface UnavailableDocumentsViewProps {
   documents: readonly UnavailableDocument[];
+  skipLabel?: string;
   onRetry: () => void;
   onSkip: () => void;
 }
 
 export function UnavailableDocumentsView({
   documents,
+  skipLabel,
   onRetry,
   onSkip,
 }: UnavailableDocumentsViewProps): ReactNode {
   const canStillSync = documents.some(({ reason }) => reason === 'notSynced');
-  const advice = canStillSync
-    ? 'Files can take a while to reach a new phone, so try again soon.'
-    : 'You can still restore everything else.';
+  const advice = getAdvice({ canStillSync, canSkip: skipLabel !== undefined });
   const omittedCount = documents.length - MAX_ROW_COUNT;
   return (
     <FailureLayout
@@ -39,11 +46,13 @@ export function UnavailableDocumentsView({
       message={`Nothing on this phone has changed. ${advice}`}
       buttons={
         <>
-          <Button
-            variant={canStillSync ? 'secondary' : 'primary'}
-            label="Restore everything else"
-            onPress={onSkip}
-          />
+          {skipLabel !== undefined && (
+            <Button
+              variant={canStillSync ? 'secondary' : 'primary'}
+              label={skipLabel}
+              onPress={onSkip}
+            />
+          )}
           <Button
             variant={canStillSync ? 'primary' : 'secondary'}
             label="Try again"

@@ -7,6 +7,8 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
+import { useKeepScreenOn } from './useKeepScreenOn';
+
 /** What the user agreed to after a failure. */
 export type RestoreConsents = Pick<
   RestoreOptions,
@@ -31,7 +33,7 @@ export function useRestoreTask<Result>(
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const { mutate, variables, error, isIdle } = useMutation({
+  const { mutate, variables, error, isIdle, isPending } = useMutation({
     mutationFn(consents: RestoreConsents) {
       setProgress(null);
       controllerRef.current = new AbortController();
@@ -43,6 +45,7 @@ export function useRestoreTask<Result>(
     },
     onSuccess: (result) => onSuccess(result),
   });
+  useKeepScreenOn(isPending);
 
   return {
     hasStarted: !isIdle,

@@ -5,9 +5,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../app/AppRuntime';
+import { useConnectDriveAction } from '../account/driveAccountActions';
 import { describeLastBackup } from '../describeBackup';
-import { useBackupStatus, useDriveName } from '../useBackup';
-import { useConnectDriveAction } from '../useConnectDriveAction';
+import { useBackupStatus, useDriveName, useIsGoogleDriveConnected } from '../useBackup';
 import { describePause } from './describeStatus';
 
 /** On iOS, the user resolves these in the system's Settings app. */
@@ -17,10 +17,11 @@ export function PausedBanner(): ReactNode {
   const { systemSettings } = useServices();
   const { pauseReason, lastBackupAt, account } = useBackupStatus((status) => status);
   const driveName = useDriveName();
+  const isGoogleDriveConnected = useIsGoogleDriveConnected();
   const connectAction = useConnectDriveAction();
   if (!pauseReason) return null;
 
-  const { title, detail } = describePause(pauseReason, driveName);
+  const { title, detail } = describePause(pauseReason, driveName, isGoogleDriveConnected);
   const canFixInSettings =
     account?.provider === 'iCloudDrive' && ICLOUD_ACCOUNT_REASONS.includes(pauseReason);
   return (

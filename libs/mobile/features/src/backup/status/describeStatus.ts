@@ -50,13 +50,21 @@ export function abbreviateMinutes(title: string): string {
 }
 
 /** `detail` is empty when `title` needs no explanation. */
-export function describePause(reason: PauseReason, driveName: string): StatusTexts {
+export function describePause(
+  reason: PauseReason,
+  driveName: string,
+  isGoogleDriveConnected: boolean,
+): StatusTexts {
+  // Google Drive also reports these reasons when offline, after a 5xx status and on a rate limit.
+  const offlineDetail = isGoogleDriveConnected
+    ? `Can’t reach ${driveName}. Check that you’re online.`
+    : '';
   const textsByReason = {
-    unavailable: { title: SIGN_IN_TITLE, detail: '' },
-    refused: { title: SIGN_IN_TITLE, detail: '' },
+    unavailable: { title: SIGN_IN_TITLE, detail: offlineDetail },
+    refused: { title: SIGN_IN_TITLE, detail: offlineDetail },
     driveFull: {
       title: SIGN_IN_TITLE,
-      detail: `Your ${driveName} is full.`,
+      detail: `Your ${driveName} is full. Free up space there; deleting things in Hearthfile won’t help.`,
     },
     timeout: {
       title: `Backups paused: ${driveName} isn’t responding`,
