@@ -7,7 +7,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppRuntimeProvider } from './app/AppRuntime';
 import { AppThemeProvider } from './app/AppThemeProvider';
 import { VaultProvider } from './app/VaultProvider';
-import { BackupProvider } from './backup/BackupProvider';
+import { BackupRunner } from './backup/BackupRunner';
+import { SaveKeyPrompt } from './backup/key/SaveKeyPrompt';
 import { ImportErrorHost } from './documents/ImportErrorHost';
 import { LockGate } from './lock/LockGate';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -42,13 +43,13 @@ function UnlockedApp(): ReactNode {
     <ToastHost>
       <VaultProvider>
         <NotificationSyncRunner />
-        <BackupProvider>
-          <SheetHost>
-            <ImportErrorHost>
-              <RootNavigator />
-            </ImportErrorHost>
-          </SheetHost>
-        </BackupProvider>
+        <BackupRunner />
+        <SaveKeyPrompt />
+        <SheetHost>
+          <ImportErrorHost>
+            <RootNavigator />
+          </ImportErrorHost>
+        </SheetHost>
       </VaultProvider>
     </ToastHost>
   );

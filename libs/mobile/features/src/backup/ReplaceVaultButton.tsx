@@ -1,43 +1,32 @@
-import { Button, ConfirmationSheet, useShowToast } from '@hearthfile/ui';
-import { archiveUnreadableVault } from '@hearthfile/vault';
-import { useMutation } from '@tanstack/react-query';
+import { Button, ConfirmationSheet } from '@hearthfile/ui';
 import { type ReactNode, useState } from 'react';
 
-import { useServices, useSettingsStore } from '../app/AppRuntime';
+interface ReplaceVaultButtonProps {
+  isBusy: boolean;
+  isDisabled: boolean;
+  onConfirm: () => void;
+}
 
-/** Archives an unreadable vault and returns to First run, which then finds its backups. */
-export function ReplaceVaultButton({ onArchive }: { onArchive: () => void }): ReactNode {
-  const services = useServices();
-  const settingsStore = useSettingsStore();
-  const showToast = useShowToast();
+/** Asks before an unreadable vault is archived. */
+export function ReplaceVaultButton({
+  onConfirm,
+  ...buttonProps
+}: ReplaceVaultButtonProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
-  const archival = useMutation({
-    mutationFn: () => archiveUnreadableVault(services),
-    onSuccess() {
-      settingsStore.setState({ isFirstRunComplete: false });
-      onArchive();
-    },
-    onError: () =>
-      showToast({
-        message: 'Couldn’t start a restore. Restart this phone, then try again.',
-        isError: true,
-      }),
-  });
-
   return (
     <>
       <Button
+        {...buttonProps}
         variant="secondary"
         label="Restore from a backup"
-        isBusy={archival.isPending}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmationSheet
           title="Restore from a backup?"
-          message="The vault that won’t open is set aside on this phone, not deleted. Anything you added after your last backup won’t be in the restored vault."
+          message="The vault on this phone is set aside, not deleted. Anything you added after your last backup won’t be in the restored vault."
           confirmLabel="Set it aside and continue"
-          onConfirm={() => archival.mutate()}
+          onConfirm={onConfirm}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -2,12 +2,18 @@ import { EmptyState, ErrorState, Skeleton } from '@hearthfile/ui';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
+import { useCorruptionNotice } from '../app/CorruptionBanner';
+
 export interface QueryFallbackProps {
   query: { isError: boolean; isSuccess: boolean; refetch: () => unknown };
 }
 
 /** For a query without data: its skeleton, its error, or the notice that its item was deleted. */
 export function QueryFallback({ query }: QueryFallbackProps): ReactNode {
+  const corruptionNotice = useCorruptionNotice();
+  if (query.isError && corruptionNotice) {
+    return <EmptyState palette="warning" {...corruptionNotice} />;
+  }
   if (query.isError) {
     return (
       <ErrorState

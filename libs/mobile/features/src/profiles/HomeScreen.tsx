@@ -3,6 +3,7 @@ import { Card, EmptyState, IconButton, ScreenScrollView, ScreenTitle } from '@he
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
+import { CorruptionBanner } from '../app/CorruptionBanner';
 import { BackupNotices } from '../backup/BackupNotices';
 import { FallbackPage, Page } from '../common/Page';
 import { DocumentVaultRow } from '../documents/DocumentVaultRow';
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactNode {
     >
       <ScreenScrollView>
         <ScreenTitle variant="display" title="Home" />
+        <CorruptionBanner />
         <BackupNotices />
         {profiles.length === 0 ? (
           <EmptyState

@@ -1,3 +1,4 @@
+import { isDeviceError } from '@hearthfile/device';
 import { type NotificationSync, startNotificationSync } from '@hearthfile/reminders';
 import { useShowToast } from '@hearthfile/ui';
 import { useEffect, useRef } from 'react';
@@ -16,11 +17,11 @@ export function NotificationSyncRunner(): null {
   const syncRef = useRef<NotificationSync>(null);
 
   useEffect(() => {
-    const onError = (): void =>
-      showToast({
-        message: 'Couldn’t set up notifications for your reminders.',
-        isError: true,
-      });
+    function onError(error: unknown): void {
+      // `VaultProvider` reports a corrupt page.
+      if (isDeviceError(error, 'databaseUnreadable')) return;
+      showToast({ message: 'Couldn’t set up notifications for your reminders.', isError: true });
+    }
     syncRef.current = startNotificationSync({ vault, scheduler, onError });
     return syncRef.current.stopSync;
   }, [scheduler, showToast, vault]);

@@ -15,6 +15,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { useSetting } from '../app/AppRuntime';
+import { CorruptionBanner } from '../app/CorruptionBanner';
 import { BackupSettings } from '../backup/BackupSettings';
 import { Page } from '../common/Page';
 import { useLockMethod } from '../lock/useLockMethod';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactNode {
     <Page name="Settings">
       <ScreenScrollView>
         <ScreenTitle variant="display" title="Settings" />
+        <CorruptionBanner />
         <BackupSettings />
         <Section title="Security">
           <Card>
