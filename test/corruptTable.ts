@@ -1,14 +1,19 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { TestPhone } from './createTestPhone';
+import type { DeviceServices } from '@hearthfile/device';
 
 const SELECT_ROOT_PAGE =
   'SELECT rootpage, page_size FROM sqlite_schema, pragma_page_size WHERE name = ?';
 
+interface Phone {
+  services: Pick<DeviceServices, 'sqlDatabase'>;
+  rootDirectory: string;
+}
+
 /** Overwrites the table's first page in the open vault's file. Takes effect when it is reopened. */
 export async function corruptTable(
-  { services: { sqlDatabase }, rootDirectory }: TestPhone,
+  { services: { sqlDatabase }, rootDirectory }: Phone,
   tableName: string,
 ): Promise<void> {
   await sqlDatabase.execute({ sql: 'PRAGMA wal_checkpoint(TRUNCATE)' });

@@ -25,6 +25,10 @@ export class BrowserPhone {
     return this.server.simulator.phones[this.phoneName].services;
   }
 
+  get rootDirectory(): string {
+    return this.server.simulator.phones[this.phoneName].rootDirectory;
+  }
+
   /** A cold start, which ends at the lock gate. */
   async launchApp(): Promise<void> {
     await this.page.goto(`/app/?phone=${this.phoneName}`);

@@ -1,6 +1,8 @@
 import { DeviceError } from '@hearthfile/device';
 import { selectTab, tapButtons, waitForText } from '@hearthfile/test/e2e/support/actions';
 import { backUpSampleFamily } from '@hearthfile/test/e2e/support/backUpSampleFamily';
+import type { Vault } from '@hearthfile/vault';
+import { compact } from 'es-toolkit';
 
 import type { SceneContext, Scenes } from '../Scene';
 
@@ -26,6 +28,23 @@ async function openRecoveryCode(context: SceneContext): Promise<void> {
   await openSettings(context);
   await tapButtons(context.page, 'Recovery code');
   await waitForText(context.page, 'For your eyes only');
+}
+
+async function showRecoveryCode(context: SceneContext): Promise<void> {
+  await openRecoveryCode(context);
+  await tapButtons(context.page, 'Show recovery code');
+  await waitForText(context.page, 'I’ve saved it');
+}
+
+async function openGoogleSettings(context: SceneContext): Promise<void> {
+  Object.assign(context.phone.controls, GOOGLE_ACCOUNT);
+  await backUpSampleFamily(context.phone, [{ ageMinutes: 2, changeVault: markKeySaved }]);
+  await openSettings(context);
+  await waitForText(context.page, 'Encrypted in your Google Drive');
+}
+
+function markKeySaved({ backupState }: Vault): Promise<unknown> {
+  return backupState.updateState(({ keyId }) => ({ savedKeyIds: compact([keyId]) }));
 }
 
 export const scenes: Scenes = {
@@ -70,6 +89,21 @@ export const scenes: Scenes = {
     await showFirstBackup(context, 'Connect Google Drive');
   },
 
+  'google-connected': openGoogleSettings,
+
+  'google-switch-account': async (context) => {
+    await openGoogleSettings(context);
+    await tapButtons(context.page, 'Use another Google account');
+    await waitForText(context.page, 'Choose account');
+  },
+
+  'google-offline': async (context) => {
+    await openGoogleSettings(context);
+    context.phone.controls.cloudMode = 'signedOut';
+    await context.phone.setAppState('active');
+    await waitForText(context.page, /Check that you’re online/);
+  },
+
   'skipped-documents': async (context) => {
     context.phone.failCalls(
       'fileSystem.readFile',
@@ -99,10 +133,11 @@ export const scenes: Scenes = {
 
   'code-hidden': openRecoveryCode,
 
-  'code-shown': async (context) => {
-    await openRecoveryCode(context);
-    await tapButtons(context.page, 'Show recovery code');
-    await waitForText(context.page, 'I’ve saved it');
+  'code-shown': showRecoveryCode,
+
+  'code-shown-android': async (context) => {
+    Object.assign(context.phone.controls, GOOGLE_ACCOUNT);
+    await showRecoveryCode(context);
   },
 
   'first-run-android': async ({ page, phone }) => {

@@ -1,6 +1,6 @@
 import { DeviceError } from '@hearthfile/device';
+import { buildProfile } from '@hearthfile/test/builders';
 import {
-  getControl,
   getTextbox,
   selectTab,
   tapButtons,
@@ -11,19 +11,11 @@ import {
   type PastBackup,
 } from '@hearthfile/test/e2e/support/backUpSampleFamily';
 import type { BrowserPhone } from '@hearthfile/test/e2e/support/BrowserPhone';
-import type { Vault } from '@hearthfile/vault';
-import type { Page } from '@playwright/test';
+import { openVault } from '@hearthfile/vault';
 import { noop, orderBy } from 'es-toolkit';
 
+import { deleteItems, openRestorePoints, tapNewestPoint } from '../restorePointSteps';
 import type { Scene, SceneContext, Scenes } from '../Scene';
-
-async function deleteItems(vault: Vault): Promise<void> {
-  for (const { id, name } of await vault.profiles.listProfiles()) {
-    const [passport] = await vault.records.listRecords(id, ['passport']);
-    if (passport && name === 'Maya Rivera') await vault.deletions.deleteRecord(passport.id);
-    if (name === 'Biscuit') await vault.deletions.deleteProfile(id);
-  }
-}
 
 const PAST_BACKUPS: PastBackup[] = [
   ...[52_000, 43_700, 39_100, 35_600, 30_500, 26_800, 21_300, 17_250, 9_900, 3_400, 95].map(
@@ -31,24 +23,6 @@ const PAST_BACKUPS: PastBackup[] = [
   ),
   { ageMinutes: 2, changeVault: deleteItems },
 ];
-
-function tapNewestPoint(page: Page): Promise<void> {
-  return page
-    .getByRole('button', { name: /\d profiles/ })
-    .first()
-    .click();
-}
-
-async function openRestorePoints(
-  { page, phone }: SceneContext,
-  pastBackups = PAST_BACKUPS,
-): Promise<void> {
-  await backUpSampleFamily(phone, pastBackups);
-  await phone.launchAndUnlockApp();
-  await selectTab(page, 'Settings');
-  await tapButtons(page, 'Restore points');
-  await waitForText(page, 'Recent');
-}
 
 async function openNewPhone({ page, phone, secondPhone }: SceneContext): Promise<void> {
   await backUpSampleFamily(phone, [{ ageMinutes: 1440 }]);
@@ -86,11 +60,37 @@ async function corruptTwoFiles(
   }
 }
 
+async function incrementFormatVersion({ services: { cloudDrive } }: BrowserPhone): Promise<void> {
+  const manifests = (await cloudDrive.list()).filter(({ name }) => name.endsWith('.manifest'));
+  for (const { name } of manifests) {
+    const text = Buffer.from(await cloudDrive.get(name)).toString('latin1');
+    const newText = text.replace('"formatVersion":1', '"formatVersion":2');
+    await cloudDrive.put(name, Buffer.from(newText, 'latin1'));
+  }
+}
+
 const showMissingKey = createRestoreScene(
   (phone) => (phone.controls.isKeySynced = false),
   'This backup needs its key',
 );
 const showRestoredVault = createRestoreScene(noop, 'Maya Rivera');
+
+/** Restores with the old phone's recovery code into a vault that already has its own key. */
+async function showChangedCode({ page, phone, secondPhone }: SceneContext): Promise<void> {
+  const recoveryCode = await backUpSampleFamily(phone, [{ ageMinutes: 1440 }]);
+  secondPhone.controls.isKeySynced = false;
+  const vault = await openVault(secondPhone.services);
+  await vault.profiles.saveProfile(buildProfile());
+
+  await secondPhone.launchAndUnlockApp();
+  await tapButtons(page, 'Restore your vault');
+  await tapNewestPoint(page);
+  await tapButtons(page, 'Restore everything', 'Enter recovery code');
+  await getTextbox(page, 'Recovery code').fill(recoveryCode);
+  await tapButtons(page, 'Open backup');
+  await waitForText(page, 'Your recovery code has changed');
+  await page.getByText('Your vault is restored').waitFor({ state: 'hidden' });
+}
 
 export const scenes: Scenes = {
   'first-run-offer': openNewPhone,
@@ -104,12 +104,26 @@ export const scenes: Scenes = {
     await waitForText(page, 'We found your vault');
   },
 
-  points: (context) => openRestorePoints(context),
+  points: (context) => openRestorePoints(context, PAST_BACKUPS),
 
   'points-empty': async ({ page, phone }) => {
     await phone.launchAndUnlockApp();
     await tapButtons(page, 'Look for my backup');
     await waitForText(page, 'No backups found yet');
+  },
+
+  'points-empty-android': async ({ page, phone }) => {
+    phone.controls.cloudProvider = 'googleDrive';
+    await phone.launchAndUnlockApp();
+    await tapButtons(page, 'Connect Google Drive', 'Look for my backup');
+    await waitForText(page, 'No backups found yet');
+  },
+
+  'points-error-android': async ({ page, phone }) => {
+    Object.assign(phone.controls, { cloudProvider: 'googleDrive', cloudMode: 'refuse' });
+    await phone.launchAndUnlockApp();
+    await tapButtons(page, 'Connect Google Drive', 'Look for my backup');
+    await waitForText(page, 'Can’t reach your Google Drive');
   },
 
   'points-error': async ({ page, phone }) => {
@@ -120,7 +134,7 @@ export const scenes: Scenes = {
   },
 
   confirmation: async (context) => {
-    await openRestorePoints(context);
+    await openRestorePoints(context, PAST_BACKUPS);
     await context.page.getByText('Daily').first().click();
     await waitForText(context.page, 'Bring back only deleted items');
   },
@@ -148,6 +162,21 @@ export const scenes: Scenes = {
       phone.failCalls('cloudDrive.get', new DeviceError('notFound', 'not synced'), /\.chunk/),
     /hasn’t arrived yet/,
   ),
+  timeout: createRestoreScene(
+    (phone) =>
+      phone.failCalls('cloudDrive.get', new DeviceError('timeout', 'no response'), /\.chunk/),
+    'Your cloud drive is taking too long',
+  ),
+  'drive-unavailable': createRestoreScene(
+    (phone) =>
+      phone.failCalls('cloudDrive.get', new DeviceError('unavailable', 'offline'), /\.chunk/),
+    'Can’t reach your cloud drive',
+  ),
+  'disk-full': createRestoreScene(
+    (phone) => phone.failCalls('fileSystem.writeFile', new DeviceError('diskFull', 'ENOSPC')),
+    'This phone is out of space',
+  ),
+  'newer-version': createRestoreScene(incrementFormatVersion, 'Update Hearthfile first'),
   'missing-key': showMissingKey,
 
   'code-entry': async (context) => {
@@ -158,18 +187,13 @@ export const scenes: Scenes = {
     await waitForText(context.page, /This has 32/);
   },
 
-  'deleted-items': async (context) => {
-    await openRestorePoints(context, PAST_BACKUPS.slice(-1));
-    await tapNewestPoint(context.page);
-    await tapButtons(context.page, 'Bring back only deleted items');
-    await getControl(context.page, 'checkbox', 'Passport').click();
-  },
+  'code-changed': showChangedCode,
 
-  'deleted-items-empty': async (context) => {
-    await openRestorePoints(context, [{ ageMinutes: 2 }]);
-    await tapNewestPoint(context.page);
-    await tapButtons(context.page, 'Bring back only deleted items');
-    await waitForText(context.page, 'Nothing to bring back');
+  'code-changed-on-removal': async (context) => {
+    await showChangedCode(context);
+    await selectTab(context.page, 'Settings');
+    await tapButtons(context.page, 'Restore points', 'Remove other phone’s backups');
+    await waitForText(context.page, 'Remove 1 backup');
   },
 
   'remove-other-phone': async (context) => {
