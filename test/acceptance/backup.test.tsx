@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { difference } from 'es-toolkit';
 
-import { createFamilyPhone, flipLastBit, getOriginalPath, listDriveFiles } from '../backup';
+import {
+  addRecord,
+  createFamilyPhone,
+  flipLastBit,
+  getOriginalPath,
+  listDriveFiles,
+} from '../backup';
 import { createTestPhone } from '../createTestPhone';
 import { enterText, pressButton, pressButtons, pressControl, selectTab } from './support/actions';
 import { launchApp, openApp, setAppState } from './support/app';
@@ -120,6 +126,17 @@ it('removes only the other phone’s backups after the confirmation', async () =
 
   await screen.findByText('Backups removed');
   expect(listDriveFiles(phone)).toEqual(expectedFileNames);
+});
+
+it('warns before removing the other phone’s backups while a change is not backed up', async () => {
+  const phone = await createBackedUpPhone({ sameAccountAs: await createBackedUpPhone() });
+  await addRecord(phone);
+  phone.controls.cloudMode = 'uploadPending';
+  await openSettings(phone);
+
+  await pressButtons('Restore points', 'Remove other phone’s backups');
+
+  expect(await screen.findByText(/^This phone hasn’t backed up what it has now/)).toBeOnTheScreen();
 });
 
 describe('"Use another Google account"', () => {

@@ -147,7 +147,7 @@ it('names a damaged document, and restores everything else on request', async ()
 });
 
 it.each([
-  ['timeout', 'cloudDrive', 'get', 'Your cloud drive is taking too long'],
+  ['timeout', 'cloudDrive', 'get', 'The download has stalled'],
   ['unavailable', 'cloudDrive', 'get', 'Can’t reach your cloud drive'],
   ['diskFull', 'fileSystem', 'writeFile', 'This phone is out of space'],
 ])(
@@ -191,7 +191,7 @@ describe('during a restore', () => {
   afterEach(() => releaseDownloads());
 
   it('asks the user to keep the app open', () => {
-    expect(screen.getByText(/^Keep Hearthfile open/)).toBeOnTheScreen();
+    expect(screen.getByText('Keep Hearthfile open')).toBeOnTheScreen();
   });
 
   it('keeps the screen on', async () => {

@@ -165,7 +165,7 @@ export const scenes: Scenes = {
   timeout: createRestoreScene(
     (phone) =>
       phone.failCalls('cloudDrive.get', new DeviceError('timeout', 'no response'), /\.chunk/),
-    'Your cloud drive is taking too long',
+    'The download has stalled',
   ),
   'drive-unavailable': createRestoreScene(
     (phone) =>

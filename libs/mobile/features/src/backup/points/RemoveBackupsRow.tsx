@@ -1,3 +1,4 @@
+import { getBackupPhase } from '@hearthfile/backup';
 import { formatCount, joinDetails } from '@hearthfile/domain';
 import { Banner, Button, Card, createStyles, Row, Sheet, useShowToast } from '@hearthfile/ui';
 import { useMutation } from '@tanstack/react-query';
@@ -60,7 +61,8 @@ export function RemoveBackupsRow({ phone }: { phone: PhoneBackups }): ReactNode 
 function PhoneComparison({ phone }: { phone: PhoneBackups }): ReactNode {
   const styles = useStyles();
   const today = useToday();
-  const hasOwnBackup = useBackupStatus(({ lastBackupAt }) => lastBackupAt !== null);
+  // Not `lastBackupAt`: right after a restore, the newest point holds the replaced vault.
+  const isBackedUp = useBackupStatus(getBackupPhase) === 'backedUp';
   const hasCodeChanged = useBackupStatus((status) => status.hasRecoveryCodeChanged);
   const { data: counts } = useVaultQuery(['counts'], (vault) => vault.snapshots.countContents());
   const header = phone.points.find((point) => point.header)?.header;
@@ -81,11 +83,11 @@ function PhoneComparison({ phone }: { phone: PhoneBackups }): ReactNode {
         />
       </Card>
       {hasCodeChanged && <ChangedCodeBanner />}
-      {!hasOwnBackup && (
+      {!isBackedUp && (
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          message="This phone hasn’t finished a backup of its own yet. It’s safer to wait for that."
+          message="This phone hasn’t backed up what it has now. It’s safer to wait for that."
         />
       )}
     </View>

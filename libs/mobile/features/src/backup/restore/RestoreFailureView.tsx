@@ -35,8 +35,8 @@ const FAILURE_TEXTS = {
   },
   timeout: {
     icon: Clock,
-    title: 'Your cloud drive is taking too long',
-    advice: 'Check your connection. Documents that were downloaded won’t be downloaded again.',
+    title: 'The download has stalled',
+    advice: 'Check your connection. We’ll pick up where it stopped.',
   },
   driveUnavailable: {
     icon: CloudOff,
