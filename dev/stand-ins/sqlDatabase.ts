@@ -2,6 +2,7 @@ import { join } from 'node:path';
 
 import {
   DeviceError,
+  isDeviceError,
   type SqlDatabase,
   type SqlOpenOptions,
   type SqlRow,
@@ -32,18 +33,23 @@ interface PreparedStatement {
  */
 export function createSqlDatabase(rootDirectory: string): SqlDatabase {
   let connection: Connection | null = null;
+  // As in SQLCipher, a corrupt page fails every later statement of the connection.
+  let corruptionError: unknown = null;
   const preparedStatements = new Map<string, PreparedStatement>();
   const runExclusive = pLimit(1);
 
   async function executeStatement({ sql, parameters = [] }: SqlStatement): Promise<SqlRow[]> {
     if (!connection) throw new Error(`The connection is closed; cannot execute ${sql}`);
+    if (corruptionError) throw corruptionError;
     if (OTHER_FILE_SQL_PATTERN.test(sql)) throw new RangeError(`sql ${sql} opens another file`);
     try {
       const statement = preparedStatements.get(sql) ?? (await connection.prepare(sql));
       preparedStatements.set(sql, statement);
       return await statement.all(parameters);
     } catch (error) {
-      throw toDeviceError(error);
+      const deviceError = toDeviceError(error);
+      if (isDeviceError(deviceError, 'databaseUnreadable')) corruptionError = deviceError;
+      throw deviceError;
     }
   }
 
@@ -55,6 +61,7 @@ export function createSqlDatabase(rootDirectory: string): SqlDatabase {
     preparedStatements.clear();
     connection?.close();
     connection = null;
+    corruptionError = null;
   }
 
   async function openConnection({

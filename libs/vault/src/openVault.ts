@@ -51,10 +51,14 @@ async function openDatabase(
   directory: string,
   encryptionKey: Uint8Array,
 ): Promise<Database> {
-  try {
+  async function openConnection(): Promise<void> {
     await sqlDatabase.open({ directory, fileName: DATABASE_FILE_NAME, encryptionKey });
     await sqlDatabase.executeBatch(CONNECTION_PRAGMAS.map((sql) => ({ sql })));
-    const database = new Database(sqlDatabase);
+  }
+
+  try {
+    await openConnection();
+    const database = new Database(sqlDatabase, openConnection);
     await migrateSchema(database);
     return database;
   } catch (cause) {

@@ -3,7 +3,7 @@ import { tapButtons, waitForText } from '@hearthfile/test/e2e/support/actions';
 import { backUpSampleFamily } from '@hearthfile/test/e2e/support/backUpSampleFamily';
 import { openVault } from '@hearthfile/vault';
 
-import type { Scene, SceneContext, Scenes } from '../Scene';
+import type { SceneContext, Scenes } from '../Scene';
 
 /** `tableName` must be a table that the app reads at launch. */
 async function showCorruption({ page, phone }: SceneContext, tableName: string): Promise<void> {
@@ -11,19 +11,15 @@ async function showCorruption({ page, phone }: SceneContext, tableName: string):
   await openVault(phone.services);
   await corruptTable(phone, tableName);
   await phone.launchAndUnlockApp();
-  await waitForText(page, 'Restore from a backup');
-}
-
-function createRetryScene(tableName: string): Scene {
-  return async (context) => {
-    await showCorruption(context, tableName);
-    await tapButtons(context.page, 'Try again');
-    await waitForText(context.page, 'See how to fix it');
-  };
+  await waitForText(page, 'See how to fix it');
 }
 
 export const scenes: Scenes = {
-  detected: (context) => showCorruption(context, 'reminders'),
-  'home-banner': createRetryScene('reminders'),
-  'unreadable-screen': createRetryScene('profiles'),
+  'home-banner': (context) => showCorruption(context, 'reminders'),
+  'unreadable-screen': (context) => showCorruption(context, 'profiles'),
+  async options(context) {
+    await showCorruption(context, 'reminders');
+    await tapButtons(context.page, 'See how to fix it');
+    await waitForText(context.page, 'Restore from a backup');
+  },
 };

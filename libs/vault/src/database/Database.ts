@@ -24,9 +24,11 @@ export class Database {
   private readonly changeListeners = new Set<Listener>();
   private readonly corruptionListeners = new Set<Listener>();
   private readonly connection: SqlDatabase;
+  private readonly reopenConnection: () => Promise<void>;
 
-  constructor(connection: SqlDatabase) {
+  constructor(connection: SqlDatabase, reopenConnection: () => Promise<void>) {
     this.connection = connection;
+    this.reopenConnection = reopenConnection;
   }
 
   /** No write runs between the queries of `operation`. */
@@ -69,14 +71,20 @@ export class Database {
     return this.runExclusive(() => this.connection.close());
   }
 
-  private async runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
-    try {
-      return await this.enqueueOperation(operation);
-    } catch (error) {
-      if (isDeviceError(error, 'databaseUnreadable')) {
-        this.corruptionListeners.forEach((listener) => listener());
+  private runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return this.enqueueOperation(async () => {
+      try {
+        return await operation();
+      } catch (error) {
+        if (isDeviceError(error, 'databaseUnreadable')) await this.handleCorruption();
+        throw error;
       }
-      throw error;
-    }
+    });
+  }
+
+  private async handleCorruption(): Promise<void> {
+    // After one page fails to decrypt, SQLCipher fails every other page of that connection.
+    await this.reopenConnection().catch(noop);
+    this.corruptionListeners.forEach((listener) => listener());
   }
 }

@@ -10,7 +10,7 @@ import { openVaultSession } from './openVaultSession';
 import { getVaultErrorCode, VaultErrorScreen } from './VaultErrorScreen';
 import { useVaultInvalidation, VaultContext } from './vaultQueries';
 
-/** Opens the vault, and renders its children unless that fails or a corrupt page is read. */
+/** Opens the vault, and renders its children once that has succeeded. */
 export function VaultProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const settingsStore = useSettingsStore();
@@ -20,22 +20,26 @@ export function VaultProvider({ children }: { children: ReactNode }): ReactNode 
     queryFn: () => openVaultSession(services, settingsStore),
     gcTime: Infinity,
   });
-  const [isCorrupt, setIsCorrupt] = useState(false);
-  // Set by a retry, so that the next background read of the page does not end the new session.
-  const [isCorruptionAcknowledged, setIsCorruptionAcknowledged] = useState(false);
+  // Only the user moves from `detected` to `reviewing`, because that unmounts any open form.
+  const [corruptionState, setCorruptionState] = useState<'detected' | 'reviewing' | null>(null);
   useVaultInvalidation(session?.vault);
-  useEffect(() => session?.vault.subscribeToCorruption(() => setIsCorrupt(true)), [session]);
+  useEffect(
+    () =>
+      session?.vault.subscribeToCorruption(() =>
+        setCorruptionState((state) => state ?? 'detected'),
+      ),
+    [session],
+  );
 
   async function openNextSession(): Promise<void> {
     // Also drops every result that was read from the closed vault.
     await queryClient.resetQueries();
-    setIsCorrupt(false);
+    setCorruptionState(null);
   }
 
   async function reopenVault(): Promise<void> {
     await session?.close();
     await openNextSession();
-    setIsCorruptionAcknowledged(isCorrupt);
   }
 
   /** Returns to First run, which then finds the archived vault's backups. */
@@ -44,10 +48,9 @@ export function VaultProvider({ children }: { children: ReactNode }): ReactNode 
     await archiveUnreadableVault(services);
     settingsStore.setState({ isFirstRunComplete: false, lastTab: 'HomeTab' });
     await openNextSession();
-    setIsCorruptionAcknowledged(false);
   }
 
-  if (error || (isCorrupt && !isCorruptionAcknowledged)) {
+  if (error || corruptionState === 'reviewing') {
     return (
       <SheetHost>
         <VaultErrorScreen
@@ -62,7 +65,7 @@ export function VaultProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <VaultContext value={session.vault}>
       <BackupServiceContext value={session.backup}>
-        <ShowVaultErrorContext value={isCorrupt ? () => setIsCorruptionAcknowledged(false) : null}>
+        <ShowVaultErrorContext value={corruptionState && (() => setCorruptionState('reviewing'))}>
           {children}
         </ShowVaultErrorContext>
       </BackupServiceContext>
