@@ -11,6 +11,7 @@ export {
   type UnavailableDocument,
 } from './restore/RestoreFailure';
 export type { RestoreOptions, RestoreProgress } from './restore/RestoreOptions';
+export { runWithThrottledProgress } from './runWithThrottledProgress';
 export { BackupService, type DeletedItems } from './service/BackupService';
 export {
   type BackupPhase,

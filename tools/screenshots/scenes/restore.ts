@@ -139,12 +139,17 @@ export const scenes: Scenes = {
     await waitForText(context.page, 'Bring back only deleted items');
   },
 
-  'cannot-undo': async (context) => {
-    await openRestorePoints(context, [{ ageMinutes: 3400 }]);
-    context.phone.controls.cloudMode = 'full';
-    await tapNewestPoint(context.page);
-    await tapButtons(context.page, 'Restore everything');
-    await waitForText(context.page, 'Restore anyway');
+  'cannot-undo': async ({ page, phone }) => {
+    await backUpSampleFamily(phone);
+    const vault = await openVault(phone.services);
+    await vault.profiles.saveProfile(buildProfile());
+    phone.controls.cloudMode = 'full';
+    await phone.launchAndUnlockApp();
+    await selectTab(page, 'Settings');
+    await tapButtons(page, 'Restore points');
+    await tapNewestPoint(page);
+    await tapButtons(page, 'Restore everything');
+    await waitForText(page, 'Restore anyway');
   },
 
   progress: createRestoreScene(

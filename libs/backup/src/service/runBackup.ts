@@ -7,6 +7,7 @@ import { confirmUploads } from '../engine/confirmUploads';
 import { type BackupOptions, createBackup } from '../engine/createBackup';
 import { resumeRemovals } from '../engine/removeInstallation';
 import { logFailure } from '../logFailure';
+import { runWithThrottledProgress } from '../runWithThrottledProgress';
 import { type BackupStatus, toPauseReason } from './BackupStatus';
 import type { RestorePointIndex } from './RestorePointIndex';
 
@@ -39,11 +40,13 @@ async function synchronizeDrive(context: RunContext, options: RunOptions): Promi
   await resumeRemovals(context, initialListing).catch(logCleanupFailure);
 
   // A retry stays paused until an upload succeeds, so the paused notice does not flicker.
-  const onProgress = (progress: TransferProgress): void =>
+  const publishProgress = (progress: TransferProgress): void =>
     statusStore.setState(
       progress.completedCount > 0 ? { progress, pauseReason: null } : { progress },
     );
-  const listing = await createBackup(context, initialListing, { ...options, onProgress });
+  const listing = await runWithThrottledProgress(publishProgress, (onProgress) =>
+    createBackup(context, initialListing, { ...options, onProgress }),
+  );
   const uploadedPoint = await confirmUploads(context, listing);
   if (!uploadedPoint) return false;
 

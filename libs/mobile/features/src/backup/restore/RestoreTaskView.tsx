@@ -1,4 +1,4 @@
-import { Button, EmptyState, ProgressBar, Screen, ScreenScrollView, Text } from '@hearthfile/ui';
+import { Button, EmptyState, ProgressBar, Screen, ScreenScrollView } from '@hearthfile/ui';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 
@@ -42,11 +42,8 @@ export function RestoreTaskView({
       }
     >
       <ScreenScrollView>
-        <EmptyState icon={CloudDownload} title={title} message={message}>
+        <EmptyState icon={CloudDownload} title={title} message={`Keep Hearthfile open. ${message}`}>
           <ProgressBar {...describeProgress(task.progress)} />
-          <Text variant="secondary" weight="semibold" align="center">
-            Keep Hearthfile open
-          </Text>
         </EmptyState>
       </ScreenScrollView>
     </Screen>

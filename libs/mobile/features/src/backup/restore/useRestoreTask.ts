@@ -2,6 +2,7 @@ import {
   type RestoreFailure,
   type RestoreOptions,
   type RestoreProgress,
+  runWithThrottledProgress,
   toRestoreFailure,
 } from '@hearthfile/backup';
 import { useMutation } from '@tanstack/react-query';
@@ -37,11 +38,10 @@ export function useRestoreTask<Result>(
     mutationFn(consents: RestoreConsents) {
       setProgress(null);
       controllerRef.current = new AbortController();
-      return runOperation({
-        ...consents,
-        signal: controllerRef.current.signal,
-        onProgress: setProgress,
-      });
+      const { signal } = controllerRef.current;
+      return runWithThrottledProgress<RestoreProgress, Result>(setProgress, (onProgress) =>
+        runOperation({ ...consents, signal, onProgress }),
+      );
     },
     onSuccess: (result) => onSuccess(result),
   });

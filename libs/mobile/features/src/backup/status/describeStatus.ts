@@ -64,7 +64,7 @@ export function describePause(
     refused: { title: SIGN_IN_TITLE, detail: offlineDetail },
     driveFull: {
       title: SIGN_IN_TITLE,
-      detail: `Your ${driveName} is full. Remove other files from it to make room; deleting things in Hearthfile won’t help.`,
+      detail: `Your ${driveName} is full. Make room there: deleting things in Hearthfile won’t help.`,
     },
     timeout: {
       title: `Backups paused: ${driveName} isn’t responding`,
