@@ -2,6 +2,8 @@ import type { SqlStatement } from '@hearthfile/device';
 import { partition, union } from 'es-toolkit';
 
 import type { Connection } from '../database/Database';
+import { selectRows } from '../database/selectRows';
+import { listMatchingTerms } from './findMatches';
 import type { SearchTerm } from './parseQuery';
 
 interface WordTier {
@@ -28,6 +30,8 @@ const SENTENCE_TIER: WordTier = {
   isWholeWord: true,
 };
 
+const SELECT_PROFILE_NAMES = 'SELECT name FROM profiles WHERE deletedAt IS NULL';
+
 // An entity gets a new entryId on each save, so the most recently saved comes first.
 const SELECT_WORD_MATCHES = `
   SELECT entityId FROM wordIndex(?) JOIN searchEntries ON entryId = wordIndex.rowid
@@ -53,14 +57,20 @@ function buildWordExpression(terms: readonly SearchTerm[], isWholeWord = false):
   return termExpressions.join(' AND ');
 }
 
+/** SQLite runs the parts of a UNION ALL in order, and starts no other once it has `limit` rows. */
 function buildWordStatement(
   terms: readonly SearchTerm[],
-  { columns, isWholeWord }: WordTier,
+  tiers: readonly WordTier[],
   limit: number,
 ): SqlStatement {
+  const tierQueries = tiers.map(() => `SELECT * FROM (${SELECT_WORD_MATCHES})`);
+  const tierParameters = tiers.flatMap(({ columns, isWholeWord }) => [
+    `{${columns}}: (${buildWordExpression(terms, isWholeWord)})`,
+    limit,
+  ]);
   return {
-    sql: SELECT_WORD_MATCHES,
-    parameters: [`{${columns}}: (${buildWordExpression(terms, isWholeWord)})`, limit],
+    sql: `SELECT DISTINCT entityId FROM (${tierQueries.join(' UNION ALL ')}) LIMIT ?`,
+    parameters: [...tierParameters, limit],
   };
 }
 
@@ -84,9 +94,11 @@ async function listWordTiers(
   connection: Connection,
   terms: readonly SearchTerm[],
 ): Promise<WordTier[]> {
-  const nameTier = { columns: 'profileName' };
-  const nameMatches = await connection.execute(buildWordStatement(terms, nameTier, 1));
-  if (nameMatches.length > 0) return [...WORD_TIERS, nameTier];
+  const profiles = await selectRows<{ name: string }>(connection, SELECT_PROFILE_NAMES);
+  const isName = profiles.some(
+    ({ name }) => listMatchingTerms(name, terms).length === terms.length,
+  );
+  if (isName) return [...WORD_TIERS, { columns: 'profileName' }];
   const tiers = isSentence(terms) ? [SENTENCE_TIER] : WORD_TIERS;
   return tiers.map((tier) => ({ ...tier, columns: `profileName ${tier.columns}` }));
 }
@@ -99,7 +111,7 @@ export async function rankEntities(
 ): Promise<string[]> {
   const wordTiers = await listWordTiers(connection, terms);
   const statements = [
-    ...wordTiers.map((tier) => buildWordStatement(terms, tier, limit)),
+    buildWordStatement(terms, wordTiers, limit),
     ...buildSubstringStatements(terms, limit),
   ];
 

@@ -81,6 +81,16 @@ describe('matching', () => {
     expect(await searchVault(query)).toEqual([]);
   });
 
+  it('shows the line that has the longest words of a sentence', async () => {
+    await saveRecord({
+      notes: `It is in the top of a box\n${'-\n'.repeat(40)}Spare garage remote`,
+    });
+
+    const [{ snippet }] = await searchVault('the spare garage remote is in a box');
+
+    expect(snippet).toMatch(/\[Spare\] \[garage\] \[remote\]$/);
+  });
+
   it('treats a Unicode line separator as a space', async () => {
     await saveRecord({ notes: 'Back\u2028door' });
 
