@@ -11,26 +11,37 @@ import { selectExpiredPoints } from './retention';
 
 const STAGED_DATA_RETENTION_DAYS = 7;
 
+/** The chunk names of the vault's documents, or none if `newestPoint` references them all. */
+async function listVaultChunkNames(
+  { services, vault, keys }: BackupContext,
+  newestPoint: LocalPoint,
+): Promise<string[]> {
+  const hasPendingChanges = await vault.snapshots.hasPendingChanges();
+  if (!hasPendingChanges && newestPoint.skippedSha256s.length === 0) return [];
+
+  const { installationId } = await vault.backupState.getState();
+  const key = await keys.loadCurrentKey();
+  const cipher = await createBackupCipher(services.crypto, key, installationId);
+  const chunks = await cipher.listChunks(await vault.snapshots.listFiles());
+  return chunks.map((chunk) => chunk.name);
+}
+
 /** Removes the points from the database first, so a later run completes an interrupted deletion. */
 async function prunePoints(
-  { services, vault, drive, keys }: BackupContext,
+  context: BackupContext,
   listing: Listing,
+  newestPoint: LocalPoint,
 ): Promise<void> {
+  const { vault, drive } = context;
   const { installationId, stagedPointId } = await vault.backupState.getState();
   const expiredSequences = selectExpiredPoints(await vault.backupPoints.listPoints(), getToday())
     .map((point) => point.sequence)
     .filter((sequence) => formatManifestName(installationId, sequence) !== stagedPointId);
   await vault.backupPoints.removePoints(expiredSequences);
 
-  const cipher = await createBackupCipher(
-    services.crypto,
-    await keys.loadCurrentKey(),
-    installationId,
-  );
-  const vaultChunks = await cipher.listChunks(await vault.snapshots.listFiles());
   const keptNames = new Set([
     ...(await vault.backupPoints.listReferencedFileNames()),
-    ...vaultChunks.map((chunk) => chunk.name),
+    ...(await listVaultChunkNames(context, newestPoint)),
   ]);
   await deleteInstallationFiles(drive, listing, installationId, keptNames);
 }
@@ -47,7 +58,7 @@ export async function cleanUpAfterBackup(
   newestPoint: LocalPoint,
 ): Promise<void> {
   await context.vault.snapshots.purgeDeletedRows(await listUnsavedFiles(context, newestPoint));
-  await prunePoints(context, listing);
+  await prunePoints(context, listing, newestPoint);
 
   const { stagedOn } = await context.vault.backupState.getState();
   if (stagedOn && countDaysBetween(stagedOn, getToday()) > STAGED_DATA_RETENTION_DAYS) {
