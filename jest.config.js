@@ -51,6 +51,8 @@ const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/**/*.test.tsx';
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker otherwise grows to 2 GB, which takes longer to free than Jest waits at exit.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     nodeProject,
     createPhoneProject('ios', [
