@@ -2,8 +2,7 @@ import type { SqlStatement } from '@hearthfile/device';
 import type { Profile } from '@hearthfile/domain';
 import { chunk, uniq } from 'es-toolkit';
 
-import type { VaultRows } from '../database/tables';
-import { listSearchItems, type SearchItem } from './listSearchItems';
+import { listSearchItems, type SearchableRows, type SearchItem } from './listSearchItems';
 import { normalizeText } from './normalizeText';
 
 /** Bounds the size of one parameter, and the time between two yields of the JavaScript thread. */
@@ -88,7 +87,7 @@ function buildInsertStatements(rows: readonly IndexRows[], tableSuffix: string):
 
 /** Yields the statements that add `rows` to the search tables whose names end in `tableSuffix`. */
 export function* generateIndexBatches(
-  rows: Partial<VaultRows>,
+  rows: Partial<SearchableRows>,
   profiles: readonly IndexedProfile[],
   tableSuffix = '',
 ): Generator<SqlStatement[]> {

@@ -22,6 +22,11 @@ import {
 
 import type { VaultRows } from '../database/tables';
 
+export type SearchableRows = Pick<
+  VaultRows,
+  'profiles' | 'records' | 'historyEvents' | 'documents'
+>;
+
 /** What a search result opens. */
 export type SearchTarget = { id: string; profileId: string } & (
   | { kind: 'profile' }
@@ -140,7 +145,7 @@ function omitDeleted<Row extends { deletedAt: string | null }>(rows: readonly Ro
 }
 
 /** Later items rank first among equal matches, so a record comes after its documents. */
-export function listSearchItems(rows: Partial<VaultRows>): SearchItem[] {
+export function listSearchItems(rows: Partial<SearchableRows>): SearchItem[] {
   return [
     ...omitDeleted(rows.documents).map(buildDocumentItem),
     ...omitDeleted(rows.historyEvents).map(buildEventItem),

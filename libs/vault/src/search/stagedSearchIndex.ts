@@ -1,7 +1,7 @@
 import type { Connection } from '../database/Database';
 import { selectRows } from '../database/selectRows';
-import type { VaultRows } from '../database/tables';
 import { generateIndexBatches } from './generateIndexBatches';
+import type { SearchableRows } from './listSearchItems';
 
 const INDEX_TABLE_NAMES = ['searchEntries', 'wordIndex', 'trigramIndex'];
 const STAGED_SUFFIX = 'Staged';
@@ -30,7 +30,7 @@ async function createEmptyStagedIndex(connection: Connection): Promise<void> {
 /** Indexes `rows` into copies of the search tables, which no search reads. */
 export async function buildStagedIndex(
   connection: Connection,
-  rows: VaultRows,
+  rows: SearchableRows,
   signal: AbortSignal,
 ): Promise<void> {
   await createEmptyStagedIndex(connection);

@@ -47,7 +47,7 @@ export function beginReplacement(
 ): RowReplacement {
   const controller = new AbortController();
   const indexing = database.runTransaction((connection) =>
-    buildStagedIndex(connection, toVaultRows(pointRows), controller.signal),
+    buildStagedIndex(connection, pointRows, controller.signal),
   );
   // Prevents an unhandled rejection before `commit` awaits it.
   indexing.catch(noop);
